@@ -1,0 +1,72 @@
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const forbidImports = (files, group, message) => ({
+  files,
+  rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
+});
+const serverCode = ["@textbook-tracker/server", "**/server/**"];
+const userInterface = ["**/screens/**", "**/components/**", "**/navigation/**", "**/hooks/**"];
+
+export default defineConfig(
+  globalIgnores(["**/dist/", "**/.expo/", "app/android/", "app/ios/", "data/", ".demo/"]),
+  expo,
+  { files: ["**/*.{js,cjs}"], languageOptions: { globals: globals.node } },
+  { files: ["**/*.{ts,tsx}"], extends: [typescript.configs.recommended] },
+  {
+    // The compiler already checks these, and many times faster.
+    rules: {
+      "import/namespace": "off",
+      "import/no-unresolved": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["{domain,server,app}/src/**/*.{ts,tsx}", "app/App.tsx"],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/switch-exhaustiveness-check": [
+        "error",
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+
+  // Imports point one way: screens → state → sync and api → domain ← server.
+  forbidImports(
+    ["domain/src/**"],
+    ["node:*", "react*", "expo*", "**/app/**", ...serverCode],
+    "The domain is pure: no I/O, no app, no server.",
+  ),
+  forbidImports(
+    ["server/src/**"],
+    ["@textbook-tracker/app", "**/app/src/**"],
+    "The server shares code with the app only through the domain.",
+  ),
+  forbidImports(
+    ["app/src/**"],
+    serverCode,
+    "The app shares code with the server only through the domain.",
+  ),
+  forbidImports(
+    ["app/src/state/**"],
+    [...serverCode, ...userInterface],
+    "State does not know the screens.",
+  ),
+  forbidImports(
+    ["app/src/{api,kv}/**"],
+    [...serverCode, ...userInterface, "**/state/**"],
+    "The API and storage layers know neither state nor screens.",
+  ),
+  forbidImports(
+    ["app/src/sync/**"],
+    [...serverCode, ...userInterface, "**/state/**", "**/api/**", "**/kv/**", "react*", "expo*"],
+    "Sync is plain TypeScript: storage, HTTP and the clock are passed in.",
+  ),
+);
