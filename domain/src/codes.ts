@@ -1,0 +1,76 @@
+import { z } from "zod";
+
+export const LABEL_LENGTH = 12;
+export const MAX_CODE_LENGTH = 64;
+
+/** No 0, O, 1, I or L, which people confuse when they type a torn label. */
+const LABEL_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+
+export const labelSchema = z
+  .string()
+  .regex(/^[0-9A-Z]{12}$/, `must be ${LABEL_LENGTH} capital letters or digits`);
+
+/** Cameras, keyboard-style scanners and people each add their own spaces, hyphens and line ends. */
+export function normalizeCode(raw: string): string {
+  return raw
+    .normalize("NFKC")
+    .toUpperCase()
+    .replace(/[\s\p{Pd}\p{C}]/gu, "");
+}
+
+function isbn13CheckDigit(firstTwelve: string): number {
+  const sum = [...firstTwelve].reduce(
+    (total, digit, i) => total + Number(digit) * (i % 2 ? 3 : 1),
+    0,
+  );
+  return (10 - (sum % 10)) % 10;
+}
+
+export const withIsbnCheckDigit = (firstTwelve: string): string =>
+  firstTwelve + isbn13CheckDigit(firstTwelve);
+
+/** The ISBN-13 that a normalized code stands for, or null if it is not a valid ISBN. */
+export function toIsbn13(code: string): string | null {
+  if (/^\d{13}$/.test(code)) return withIsbnCheckDigit(code.slice(0, 12)) === code ? code : null;
+  if (!/^\d{9}[\dX]$/.test(code)) return null;
+  const sum = [...code].reduce((total, c, i) => total + (c === "X" ? 10 : Number(c)) * (10 - i), 0);
+  return sum % 11 === 0 ? withIsbnCheckDigit(`978${code.slice(0, 9)}`) : null;
+}
+
+export interface ClassifiedCode {
+  codeType: "isbn" | "bundle";
+  code: string;
+}
+
+/** Whatever is not an ISBN is looked up as a bundle label. */
+export function classifyCode(raw: string): ClassifiedCode {
+  const code = normalizeCode(raw);
+  const isbn = toIsbn13(code);
+  if (isbn) return { codeType: "isbn", code: isbn };
+  return { codeType: "bundle", code: normalizeCode(code.slice(0, MAX_CODE_LENGTH)) };
+}
+
+/** A random label. It always has a letter, so that no spreadsheet takes it for a number. */
+export function makeLabel(randomBytes: (count: number) => Uint8Array): string {
+  const unbiasedBelow = 256 - (256 % LABEL_ALPHABET.length);
+  for (;;) {
+    const label = [...randomBytes(LABEL_LENGTH * 2)]
+      .filter((byte) => byte < unbiasedBelow)
+      .slice(0, LABEL_LENGTH)
+      .map((byte) => LABEL_ALPHABET.charAt(byte % LABEL_ALPHABET.length))
+      .join("");
+    // A lone E among digits is still a number to a spreadsheet.
+    if (label.length === LABEL_LENGTH && /[A-DF-Z]/.test(label)) return label;
+  }
+}
+
+/** A consignment's short number for paper and speech. It derives from the id, so it exists offline. */
+export function consignmentNumber(shipmentId: string): string {
+  let rest = parseInt(shipmentId.slice(-12), 16);
+  let number = "";
+  for (let i = 0; i < 8; i++) {
+    number += LABEL_ALPHABET.charAt(rest % LABEL_ALPHABET.length);
+    rest = Math.floor(rest / LABEL_ALPHABET.length);
+  }
+  return `${number.slice(0, 4)}-${number.slice(4)}`;
+}

@@ -1,0 +1,142 @@
+import { z } from "zod";
+import { consignmentSchema } from "./consignment";
+import {
+  idSchema,
+  quantitiesSchema,
+  titleSchema,
+  unitSchema,
+  userSchema,
+  yearIdSchema,
+  yearSchema,
+} from "./model";
+import { refusalSchema } from "./refusals";
+import { scanEventSchema } from "./scans";
+
+export const MAX_PUSH_ITEMS = 10_000;
+/** After decompression. */
+export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+export const MAX_EXTRA_YEARS = 20;
+
+export const SESSION_HOURS = 72;
+export const IDLE_HOURS = 12;
+
+export const NOT_REGISTERED = "Account not registered; contact your block office";
+
+/** The body of every answer that is not a success. */
+export const problemSchema = z.object({ message: z.string() });
+
+export const signInConfigSchema = z.object({
+  authorizationEndpoint: z.string(),
+  clientId: z.string(),
+  scopes: z.array(z.string()),
+});
+export type SignInConfig = z.infer<typeof signInConfigSchema>;
+
+export const tokenRequestSchema = z.object({
+  code: z.string().min(1).max(4096),
+  codeVerifier: z.string().min(43).max(128),
+  redirectUri: z.string().min(1).max(500),
+  /** The `iss` parameter of the redirect, where the provider sent one. */
+  issuer: z.string().max(500).optional(),
+});
+export type TokenRequest = z.infer<typeof tokenRequestSchema>;
+
+export const tokenResponseSchema = z.object({ token: z.string(), user: userSchema });
+export type TokenResponse = z.infer<typeof tokenResponseSchema>;
+
+/** Carries the account's subject, for its owner to quote to the block office. */
+export const notRegisteredSchema = problemSchema.extend({ subject: z.string() });
+
+export const pushRequestSchema = z.object({
+  deviceId: idSchema,
+  // Each item is checked by itself, so that a bad one never fails its batch.
+  items: z.array(z.unknown()).max(MAX_PUSH_ITEMS, `must be at most ${MAX_PUSH_ITEMS} in a request`),
+});
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+
+export const answerSchema = z.discriminatedUnion("status", [
+  z.object({ status: z.literal("applied") }),
+  refusalSchema.extend({ status: z.literal("rejected") }),
+  z.object({
+    status: z.literal("later"),
+    /** `waiting`: for something that another phone has yet to send. `error`: the server failed. */
+    cause: z.enum(["waiting", "error"]),
+    message: z.string(),
+  }),
+]);
+export type Answer = z.infer<typeof answerSchema>;
+export type Deferral = Extract<Answer, { status: "later" }>;
+
+export const pushResponseSchema = z.object({
+  /** Changes when the database is restored, so phones know to send acknowledged items again. */
+  epoch: z.string(),
+  /** One for each item, in the same order. */
+  results: z.array(answerSchema),
+});
+export type PushResponse = z.infer<typeof pushResponseSchema>;
+
+export const pullQuerySchema = z.object({
+  since: z
+    .string()
+    .max(1000)
+    .optional()
+    .describe("The cursor of the last page; none to start afresh."),
+  part: z
+    .enum(["records", "catalogue"])
+    .optional()
+    .describe("Only the bundle catalogue, or only the rest. Each keeps its own cursor."),
+  years: z
+    .string()
+    .regex(new RegExp(`^\\d{4}-\\d{2}(,\\d{4}-\\d{2}){0,${MAX_EXTRA_YEARS - 1}}$`))
+    .optional()
+    .describe("Academic years to include beside the current one, separated by commas."),
+});
+export type PullQuery = z.infer<typeof pullQuerySchema>;
+
+const unitQuantitiesSchema = z.object({
+  yearId: yearIdSchema,
+  unitId: idSchema,
+  quantities: quantitiesSchema,
+});
+export type UnitQuantities = z.infer<typeof unitQuantitiesSchema>;
+
+/** Bundles as [label, index into `titleIds`, copies]: a state has over a million. */
+const packedBundlesSchema = z.object({
+  titleIds: z.array(idSchema),
+  rows: z.array(z.tuple([z.string(), z.int(), z.int()])),
+});
+export type PackedBundles = z.infer<typeof packedBundlesSchema>;
+
+const manifestSchema = packedBundlesSchema.extend({ shipmentId: idSchema });
+export type Manifest = z.infer<typeof manifestSchema>;
+
+/** Every list holds upserts, and is left out when it is empty. */
+export const pullResponseSchema = z.object({
+  cursor: z.string(),
+  more: z.boolean().describe("Ask again at once with this page's cursor."),
+  reset: z
+    .boolean()
+    .describe("A fresh copy starts here: when it ends, drop whatever it did not contain."),
+  epoch: z.string(),
+  user: userSchema,
+  years: z.array(yearSchema).optional(),
+  units: z.array(unitSchema).optional(),
+  titles: z.array(titleSchema).optional(),
+  allocations: z.array(unitQuantitiesSchema).optional().describe("By school."),
+  depotNeeds: z
+    .array(unitQuantitiesSchema)
+    .optional()
+    .describe("For admins: what each depot still needs sent."),
+  shipments: z.array(consignmentSchema).optional(),
+  manifests: z.array(manifestSchema).optional().describe("Of open consignments."),
+  scans: z
+    .array(scanEventSchema)
+    .optional()
+    .describe("Of open consignments to the user's own unit."),
+  bundles: packedBundlesSchema.optional(),
+  bundleTotal: z
+    .int()
+    .optional()
+    .describe("The size of the whole catalogue, on a fresh copy's first page of it."),
+});
+export type PullResponse = z.infer<typeof pullResponseSchema>;
