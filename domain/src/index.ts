@@ -6,6 +6,7 @@ export * from "./figures";
 export * from "./flow";
 export * from "./items";
 export * from "./model";
+export * from "./note";
 export * from "./receipt";
 export * from "./refusals";
 export * from "./scans";
