@@ -28,7 +28,11 @@ export default defineConfig(
     files: ["{domain,server,app}/src/**/*.{ts,tsx}", "app/App.tsx"],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
-      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/explicit-function-return-type": [
+        "error",
+        // A style sheet's type is its own list of names.
+        { allowExpressions: true, allowedNames: ["stylesFor", "inputStylesFor"] },
+      ],
       "@typescript-eslint/no-floating-promises": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/switch-exhaustiveness-check": [

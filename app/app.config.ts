@@ -1,0 +1,58 @@
+import type { ExpoConfig } from "expo/config";
+
+const applicationId = "org.textbooktracker.app";
+
+const config: ExpoConfig = {
+  name: "Textbook Tracker",
+  slug: "textbook-tracker",
+  scheme: "textbook-tracker",
+  version: "1.0.0",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: applicationId, supportsTablet: true },
+  android: {
+    package: applicationId,
+    // A backup would hand the school's records to the phone's cloud account.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: "#1356ef",
+    },
+    blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png", lang: "en-IN" },
+  plugins: [
+    [
+      "expo-camera",
+      {
+        cameraPermission: "The camera reads the barcodes on books and bundles.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 120,
+        backgroundColor: "#f8f5f2",
+        dark: { image: "./assets/splash.png", backgroundColor: "#0f1117" },
+      },
+    ],
+    "./plugins/withLargeStorage",
+    "./plugins/withoutScannerMetrics",
+  ],
+};
+
+export default config;

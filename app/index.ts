@@ -1,0 +1,6 @@
+import { registerRootComponent } from "expo";
+import { App } from "./App";
+import { prepareHost } from "./src/utils/prepareHost";
+
+prepareHost();
+registerRootComponent(App);

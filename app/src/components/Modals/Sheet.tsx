@@ -1,0 +1,125 @@
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Palette } from "../../constants/colors";
+import { column, duration, inline, radius, space } from "../../constants/layout";
+import { strings } from "../../constants/strings";
+import { type Motion, useMotion } from "../../hooks/useMotion";
+import { useScrollProps } from "../../hooks/useScrollProps";
+import { useStyles } from "../../hooks/useStyles";
+import { Banner } from "../UI/Banner";
+import { Button, type ButtonProps, IconButton } from "../UI/Button";
+import { Text } from "../UI/Text";
+
+interface Props extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** The main button, pinned above the keyboard. */
+  action?: ButtonProps;
+  /** Pinned below the main button. */
+  footer?: ReactNode;
+  /** Why the last try failed, pinned above the main button. */
+  error?: string;
+  /** Something has been typed: ask before closing. */
+  dirty?: boolean;
+}
+
+const slideUp: Motion = {
+  animationName: { from: { transform: [{ translateY: 400 }] } },
+  animationDuration: duration.quick,
+  animationTimingFunction: "ease-out",
+};
+
+export function Sheet({ visible, ...props }: Props & { visible: boolean }): ReactElement | null {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
+  title,
+  onClose,
+  action,
+  footer,
+  error,
+  dirty,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles(stylesFor);
+  const insets = useSafeAreaInsets();
+  const motion = useMotion(slideUp);
+  const scrollProps = useScrollProps();
+  const [asking, setAsking] = useState(false);
+
+  function requestClose(): void {
+    // Closing mid-save would hide its outcome.
+    if (action?.busy) return;
+    if (dirty) setAsking(true);
+    else onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={requestClose}
+          style={[styles.outside, { minHeight: insets.top + space.xl }]}
+        />
+        <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, motion]}>
+          <View style={styles.header}>
+            <Text variant="section" heading={2} numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={strings.common.close} onPress={requestClose} />
+          </View>
+          <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>
+            {asking ? (
+              <>
+                <Banner tone="warning" message={strings.common.discardQuestion} />
+                <Button label={strings.common.keepEditing} onPress={() => setAsking(false)} />
+                <Button
+                  variant="text"
+                  tone="error"
+                  label={strings.common.discard}
+                  onPress={onClose}
+                />
+              </>
+            ) : (
+              <>
+                {error ? <Banner tone="error" message={error} /> : null}
+                {action && <Button {...action} />}
+                {footer}
+              </>
+            )}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const stylesFor = (palette: Palette) =>
+  StyleSheet.create({
+    scrim: { flex: 1, backgroundColor: palette.scrim },
+    outside: { flexGrow: 1 },
+    sheet: {
+      ...column,
+      flexShrink: 1,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: palette.surface,
+    },
+    header: { ...inline, padding: space.sm, paddingTop: space.md, paddingLeft: space.xl },
+    title: { flex: 1 },
+    content: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.xs },
+    footer: { gap: space.sm, paddingHorizontal: space.xl, paddingVertical: space.lg },
+  });

@@ -1,0 +1,2 @@
+export { ConfirmSheet } from "./ConfirmSheet";
+export { Sheet } from "./Sheet";

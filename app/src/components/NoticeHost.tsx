@@ -1,0 +1,43 @@
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { inline, radius, space } from "../constants/layout";
+import { usePalette } from "../hooks/usePalette";
+import { clearNotice, useNotices } from "../state/notices";
+import { Icon, Text, toneIcons } from "./UI";
+
+const readingTimeMs = (message: string): number => 3000 + 50 * message.length;
+
+/** Shows what `notify` was given. Taps pass through it, so it never holds up the work. */
+export function NoticeHost(): ReactElement {
+  const notice = useNotices((state) => state.current);
+  const palette = usePalette();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!notice) return;
+    // iOS has no live regions.
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(notice.message);
+    const timer = setTimeout(clearNotice, readingTimeMs(notice.message));
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  return (
+    <View aria-live="polite" style={[styles.host, { top: top + space.sm }]}>
+      {notice && (
+        <View role="status" style={[styles.notice, { backgroundColor: palette[notice.tone].text }]}>
+          <Icon name={toneIcons[notice.tone]} color={palette.onSolid} />
+          <Text variant="label" style={[styles.message, { color: palette.onSolid }]}>
+            {notice.message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: "absolute", left: space.lg, right: space.lg, pointerEvents: "none" },
+  notice: { ...inline, padding: space.lg, borderRadius: radius.lg },
+  message: { flex: 1 },
+});

@@ -1,0 +1,119 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import type { Palette } from "../../constants/colors";
+import { dashedOutline, inline, radius, space } from "../../constants/layout";
+import { useStyles } from "../../hooks/useStyles";
+import { formatCount } from "../../utils/format";
+import { Field } from "./Field";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  count?: number;
+}
+
+interface Props<Value> {
+  label: string;
+  options: readonly Choice<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+function Pills<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap,
+}: Props<Value> & { wrap?: boolean }): ReactElement {
+  const styles = useStyles(stylesFor);
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, wrap && styles.wrapped]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const tone = chosen ? "primary" : "muted";
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.pill, chosen && styles.chosen]}>
+              {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
+              <Text variant="label" tone={chosen ? tone : undefined} style={styles.word}>
+                {option.label}
+              </Text>
+              {option.count !== undefined && (
+                <Text variant="overline" tone={tone}>
+                  {formatCount(option.count)}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** One scrolling row, with its own gutters: put it above a list, in a `Screen` that does not scroll. */
+export function FilterPills<Value extends string | number>(props: Props<Value>): ReactElement {
+  const styles = useStyles(stylesFor);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.gutters}
+    >
+      <Pills {...props} />
+    </ScrollView>
+  );
+}
+
+/** A form's choice among a few options, all in view. */
+export function ChoiceChips<Value extends string | number>({
+  hideLabel,
+  hint,
+  error,
+  ...props
+}: Props<Value> & { hideLabel?: boolean; hint?: string; error?: string }): ReactElement {
+  return (
+    <Field label={props.label} hideLabel={hideLabel} hint={hint} error={error}>
+      <Pills {...props} wrap />
+    </Field>
+  );
+}
+
+const stylesFor = (palette: Palette) =>
+  StyleSheet.create({
+    strip: { flexGrow: 0, flexShrink: 0 },
+    gutters: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+    group: { flexDirection: "row", columnGap: space.sm },
+    wrapped: { flexWrap: "wrap" },
+    target: { justifyContent: "center", maxWidth: "100%", paddingVertical: space.xs },
+    pill: {
+      ...inline,
+      justifyContent: "center",
+      minHeight: 40,
+      paddingHorizontal: 14,
+      paddingVertical: space.xs,
+      borderRadius: radius.hero,
+      borderWidth: dashedOutline.borderWidth,
+      borderColor: palette.border,
+      backgroundColor: palette.surface,
+    },
+    chosen: {
+      ...dashedOutline,
+      borderColor: palette.primary.text,
+      backgroundColor: palette.primary.tint,
+    },
+    word: { flexShrink: 1 },
+  });

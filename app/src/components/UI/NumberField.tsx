@@ -1,0 +1,89 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { inline } from "../../constants/layout";
+import { strings } from "../../constants/strings";
+import { IconButton } from "./Button";
+import { Field, type FieldProps } from "./Field";
+import { Input } from "./TextField";
+
+interface Props extends FieldProps {
+  value: number;
+  /** Gets a typed number as it is, even out of range, and 0 for an empty box. */
+  onChange: (value: number) => void;
+  min?: number;
+  max?: number;
+  /** A fuller name for screen readers, where several fields share a label. */
+  "aria-label"?: string;
+}
+
+/** A whole number. One out of range shows an error and is never quietly changed into another. */
+export function NumberField({
+  value,
+  onChange,
+  min = 0,
+  max = 999_999_999,
+  "aria-label": fullName,
+  ...field
+}: Props): ReactElement {
+  const [typed, setTyped] = useState<string | null>(null);
+  const name = fullName ?? field.label;
+  const error =
+    field.error ?? (value < min || value > max ? strings.common.outOfRange(min, max) : undefined);
+
+  function type(text: string): void {
+    if (!/^\d{0,9}$/.test(text)) return;
+    setTyped(text);
+    onChange(Number(text));
+  }
+
+  function step(by: number): void {
+    setTyped(null);
+    onChange(Math.min(max, Math.max(min, value + by)));
+  }
+
+  return (
+    <Field {...field} error={error}>
+      <View style={inline}>
+        <IconButton
+          icon="remove"
+          tone="primary"
+          variant="tinted"
+          label={strings.common.decrease(name)}
+          disabled={value <= min}
+          onPress={() => step(-1)}
+        />
+        <Input
+          label={name}
+          invalid={Boolean(error)}
+          value={typed !== null && Number(typed) === value ? typed : String(value)}
+          onChangeText={type}
+          onBlur={() => setTyped(null)}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          style={styles.number}
+        />
+        <IconButton
+          icon="add"
+          tone="primary"
+          variant="tinted"
+          label={strings.common.increase(name)}
+          disabled={value >= max}
+          onPress={() => step(1)}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: {
+    flexGrow: 1,
+    flexShrink: 1,
+    width: 88,
+    minWidth: 56,
+    fontSize: 18,
+    fontWeight: "600",
+    textAlign: "center",
+  },
+});

@@ -1,0 +1,16 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { MainTabs } from "./MainTabs";
+import type { StackRoutes } from "./routes";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function AppStack(): ReactElement {
+  const animation = useReducedMotion() ? "none" : "slide_from_right";
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+    </Stack.Navigator>
+  );
+}

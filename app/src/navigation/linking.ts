@@ -1,0 +1,45 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { Platform } from "react-native";
+import type { Replacement, StackRoutes } from "./routes";
+
+function writeReplacement(replaces: Replacement | undefined): string {
+  return replaces ? [replaces.shipmentId, ...replaces.titleIds].join(",") : "";
+}
+
+function readReplacement(text: string): Replacement | undefined {
+  const [shipmentId, ...titleIds] = text.split(",");
+  return shipmentId ? { shipmentId, titleIds } : undefined;
+}
+
+/**
+ * Gives each screen an address in a browser, so that Back and a reload keep the place.
+ * /signed-in belongs to the sign-in redirect, and /auth, /oidc, /sync, /api, /demo and /health to
+ * the server.
+ */
+export const linking: LinkingOptions<StackRoutes> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: { screens: { Home: "", Scan: "scan", Dashboard: "dashboard", Reports: "reports" } },
+      Consignments: "consignments",
+      ConsignmentDetail: "consignments/:shipmentId",
+      Count: "consignments/:shipmentId/count",
+      ConfirmReceipt: "consignments/:shipmentId/confirm",
+      ReceiptSummary: "consignments/:shipmentId/receipt",
+      NewDispatch: {
+        path: "dispatch",
+        parse: { replaces: readReplacement },
+        stringify: { replaces: writeReplacement },
+      },
+      BulkDispatch: "dispatch/bulk",
+      Labels: "labels",
+      TraceBundle: "trace",
+      Discrepancies: "discrepancies",
+      Sync: "outbox",
+      Account: "account",
+      Admin: "admin",
+    },
+  },
+};

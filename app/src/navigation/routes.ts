@@ -1,0 +1,49 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Home: undefined;
+  Scan: { shipmentId?: string } | undefined;
+  Dashboard: undefined;
+  Reports: undefined;
+};
+
+/** The titles of an earlier consignment that a new dispatch makes good. */
+export interface Replacement {
+  shipmentId: string;
+  titleIds: string[];
+}
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Consignments: { filter?: string } | undefined;
+  ConsignmentDetail: { shipmentId: string };
+  NewDispatch: { replaces?: Replacement } | undefined;
+  BulkDispatch: undefined;
+  Labels: undefined;
+  TraceBundle: undefined;
+  Discrepancies: undefined;
+  /** Scanning, opened from a consignment. */
+  Count: { shipmentId: string };
+  ConfirmReceipt: { shipmentId: string };
+  ReceiptSummary: { shipmentId: string };
+  Sync: undefined;
+  Account: undefined;
+  Admin: undefined;
+};
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackProps<"Tabs">
+>;
+
+// Types `useNavigation()` everywhere. React Navigation offers no way but this global.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

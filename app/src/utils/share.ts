@@ -1,0 +1,34 @@
+import { File, Paths } from "expo-file-system";
+import { printAsync, printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { safeFileName } from "./fileName";
+import type { Html } from "./html";
+
+const a4InPoints = { width: 595, height: 842 };
+
+const cachedFile = (name: string): File => new File(Paths.cache, safeFileName(name));
+
+/** Offers text to other apps as a file. `name` includes the extension. */
+export async function shareFile(name: string, mimeType: string, text: string): Promise<void> {
+  const file = cachedFile(name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Offers a page to other apps as an A4 PDF. `name` has no extension. */
+export async function shareDocument(name: string, page: Html): Promise<void> {
+  const { uri } = await printToFileAsync({ html: page.toString(), ...a4InPoints });
+  const pdf = cachedFile(`${name}.pdf`);
+  await new File(uri).move(pdf, { overwrite: true });
+  await shareAsync(pdf.uri, {
+    mimeType: "application/pdf",
+    UTI: "com.adobe.pdf",
+    dialogTitle: name,
+  });
+}
+
+/** Opens the print dialog. Only a browser uses the name, for the PDF it can save. */
+export async function printDocument(_name: string, page: Html): Promise<void> {
+  await printAsync({ html: page.toString(), ...a4InPoints });
+}

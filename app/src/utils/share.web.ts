@@ -1,0 +1,41 @@
+import { safeFileName } from "./fileName";
+import type { Html } from "./html";
+
+const downloadGraceMs = 60_000;
+
+export async function shareFile(name: string, mimeType: string, text: string): Promise<void> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = safeFileName(name);
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), downloadGraceMs);
+}
+
+let printFrame: HTMLIFrameElement | undefined;
+
+export async function printDocument(name: string, page: Html): Promise<void> {
+  // Some browsers return from print() with the dialog still open, so a frame stays until the next.
+  printFrame?.remove();
+  const frame = (printFrame = document.createElement("iframe"));
+  frame.title = name;
+  frame.sandbox.add("allow-same-origin", "allow-modals");
+  frame.style.cssText = "position:fixed;width:0;height:0;border:0;visibility:hidden";
+  frame.srcdoc = page.toString();
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  if (!frame.contentWindow) throw new Error("The page to print did not load.");
+
+  // Browsers name a saved PDF after one title or the other.
+  const appTitle = document.title;
+  document.title = frame.contentWindow.document.title = safeFileName(name);
+  try {
+    frame.contentWindow.print();
+  } finally {
+    document.title = appTitle;
+  }
+}
+
+/** A browser makes its PDFs in the print dialog. */
+export const shareDocument = printDocument;
