@@ -30,5 +30,8 @@ export async function shareDocument(name: string, page: Html): Promise<void> {
 
 /** Opens the print dialog. Only a browser uses the name, for the PDF it can save. */
 export async function printDocument(_name: string, page: Html): Promise<void> {
-  await printAsync({ html: page.toString(), ...a4InPoints });
+  await printAsync({ html: page.toString(), ...a4InPoints }).catch((error: { code?: string }) => {
+    // This is how iOS reports that the user closed the dialog.
+    if (error.code !== "ERR_PRINT_INCOMPLETE") throw error;
+  });
 }

@@ -115,7 +115,8 @@ export function Picker<Value extends string | number>({
         zIndexInverse={0}
         dropDownDirection="BOTTOM"
         props={{
-          role: "button",
+          // On a phone, the library's TouchableOpacity drops `role`.
+          accessibilityRole: "button",
           "aria-label": strings.common.labelled(field.label, shown),
           activeOpacity: 0.65,
         }}
