@@ -1,0 +1,105 @@
+import { useIsFocused } from "@react-navigation/native";
+import { normalizeCode } from "@textbook-tracker/domain";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { Keyboard, Platform, StyleSheet, type TextInput, View } from "react-native";
+import { Button, TextField } from "../components/UI";
+import { inline } from "../constants/layout";
+import { strings } from "../constants/strings";
+import { prepareFeedback } from "./feedback";
+
+export interface CodeEntryProps {
+  /** Called for every entry that is not blank, with the text as it was typed, trimmed. */
+  onCode: (code: string) => void;
+  /** Set it while a sheet is open. The field takes the focus back when it ends. */
+  paused?: boolean;
+}
+
+/**
+ * In a browser a tapped button keeps the focus, and a scanner's Enter would press it again. So a
+ * character typed outside any field or sheet moves the focus here first, and lands here.
+ */
+function catchStrayKeys(focusField: () => void): (() => void) | undefined {
+  if (Platform.OS !== "web") return;
+  function handleKey({ key, ctrlKey, metaKey, altKey, target }: KeyboardEvent): void {
+    if (!/^\S$/.test(key) || ctrlKey || metaKey || altKey) return;
+    if (target instanceof Element && target.closest("input, textarea, [aria-modal]")) return;
+    focusField();
+  }
+  document.addEventListener("keydown", handleKey, true);
+  return () => document.removeEventListener("keydown", handleKey, true);
+}
+
+/** The field for codes typed by hand or by a keyboard-style scanner. */
+export function CodeEntry({ onCode, paused = false }: CodeEntryProps): ReactElement {
+  const listening = useIsFocused() && !paused;
+  const field = useRef<TextInput>(null);
+  const [keyboardWanted, setKeyboardWanted] = useState(false);
+  const [entries, setEntries] = useState(0);
+  // A phone ignores an order to clear the field once the next code's first key has arrived, so
+  // the start of its text may be codes that were already taken.
+  const text = useRef({ whole: "", taken: "" });
+
+  useEffect(() => {
+    if (!listening) return;
+    const input = field.current;
+    prepareFeedback();
+    input?.focus();
+    const hiding = Keyboard.addListener("keyboardDidHide", () => setKeyboardWanted(false));
+    const stopCatching = catchStrayKeys(() => input?.focus());
+    return () => {
+      hiding.remove();
+      stopCatching?.();
+      input?.blur();
+    };
+  }, [listening]);
+
+  // The order is also ignored if it was given before the last keys were drawn, so give it again.
+  useEffect(() => {
+    if (text.current.taken && text.current.whole === text.current.taken) field.current?.clear();
+  }, [entries]);
+
+  function handleChange(whole: string): void {
+    const { taken } = text.current;
+    const stillThere = whole.length > taken.length && whole.startsWith(taken);
+    text.current = { whole, taken: stillThere ? taken : "" };
+  }
+
+  function submit(): void {
+    const { whole, taken } = text.current;
+    const code = whole.slice(taken.length).trim();
+    const mayRemain = Platform.OS === "web" ? "" : whole;
+    text.current = { whole: mayRemain, taken: mayRemain };
+    field.current?.clear();
+    field.current?.focus();
+    setEntries((count) => count + 1);
+    if (normalizeCode(code) !== "") onCode(code);
+  }
+
+  return (
+    <View style={inline}>
+      <View style={styles.field} onTouchStart={() => setKeyboardWanted(true)}>
+        <TextField
+          ref={field}
+          label={strings.camera.typeCode}
+          hideLabel
+          placeholder={strings.camera.typeCode}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          enterKeyHint="done"
+          inputMode={keyboardWanted ? "text" : "none"}
+          showSoftInputOnFocus={keyboardWanted}
+          submitBehavior="submit"
+          // react-native-web knows only this older name for the line above.
+          blurOnSubmit={false}
+          onChangeText={handleChange}
+          onSubmitEditing={submit}
+        />
+      </View>
+      <Button variant="dashed" label={strings.camera.add} onPress={submit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flex: 1 } });
