@@ -1,8 +1,10 @@
 import { camera } from "./camera";
 import { common } from "./common";
+import { paper } from "./paper";
 
 /** Every word that the user reads, by topic. */
 export const strings = {
   camera,
   common,
+  paper,
 };

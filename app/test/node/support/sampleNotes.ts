@@ -1,7 +1,7 @@
 import { makeLabel, withIsbnCheckDigit, type DeliveryNote } from "@textbook-tracker/domain";
 import { createHash } from "node:crypto";
 
-const SUBJECTS = [
+const SUBJECTS: [string, string | null][] = [
   ["हिंदी", "रिमझिम"],
   ["गणित", "गणित का जादू"],
   ["English", "Marigold"],
@@ -9,6 +9,8 @@ const SUBJECTS = [
   ["संस्कृत", null],
   ["विज्ञान", null],
 ];
+
+const cycle = <Value>(values: Value[], i: number) => values[i % values.length] as Value;
 
 /** A school's note with random-looking ids and labels, which are the same for the same seed. */
 export function sampleNote(lineCount: number, bundleCount: number, seed = 0): DeliveryNote {
@@ -22,7 +24,7 @@ export function sampleNote(lineCount: number, bundleCount: number, seed = 0): De
       .replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
 
   const lines = Array.from({ length: lineCount }, (_, i) => {
-    const [subject, name] = SUBJECTS[i % SUBJECTS.length];
+    const [subject, name] = cycle(SUBJECTS, i);
     const isbn = withIsbnCheckDigit(`978817450${String(below(1000)).padStart(3, "0")}`);
     return {
       title: {
@@ -51,8 +53,8 @@ export function sampleNote(lineCount: number, bundleCount: number, seed = 0): De
     lines,
     manifest: Array.from({ length: bundleCount }, (_, i) => ({
       label: makeLabel(bytes),
-      titleId: lines[Math.floor((i * lineCount) / bundleCount)].title.id,
-      copies: [20, 25, 25][below(3)],
+      titleId: cycle(lines, Math.floor((i * lineCount) / bundleCount)).title.id,
+      copies: below(3) ? 25 : 20,
     })),
   };
 }

@@ -1,0 +1,82 @@
+import type { MismatchReason } from "@textbook-tracker/domain";
+import { formatCount } from "../../utils/format";
+
+export const paper = {
+  year: "Year",
+  from: "From",
+  to: "To",
+  vehicle: "Vehicle",
+  dispatched: "Dispatched",
+  unitCode: (code: string): string => `Code ${code}`,
+  consignment: (number: string): string => `Consignment ${number}`,
+  titlesIn: (number: string): string => `Titles in ${number}`,
+  damaged: "Damaged",
+  total: "Total",
+  sender: "Sender",
+  driver: "Driver",
+  receiver: "Receiver",
+  signHere: (who: string): string => `${who}: name, signature, date`,
+
+  note: {
+    heading: "Delivery note",
+    isbn: "ISBN",
+    bundles: "Bundles",
+    copies: "Copies",
+    received: "Received",
+    howToScan: "No signal? In the app, open Scan and show it each code below, in any order.",
+    codeCaption: (number: number, total: number): string => `Code ${number} of ${total}`,
+    manifestLeftOut:
+      "The list of bundles is too long for these codes. If the app does not know a bundle's label, enter its copies by hand.",
+    tooManyLines:
+      "This consignment has too many titles for codes. Sync the app where there is a signal, then count.",
+    fileName: (number: string, unitCode: string): string => `Delivery note ${number} ${unitCode}`,
+    batchFileName: (count: number, day: string): string => `${count} delivery notes ${day}`,
+  },
+
+  /** For the screen that reads a note's codes. */
+  reading: {
+    progress: (read: number, total: number): string => `${read} of ${total}`,
+    problems: {
+      damaged: "This code could not be read. Flatten the paper and scan the codes again.",
+      newer_version: "This note was made by a newer version of the app. Update the app to read it.",
+      different_note:
+        "This code is from a different delivery note. Finish the first note, or start again.",
+    },
+  },
+
+  labels: {
+    fileName: (count: number, yearId: string, firstLabel: string): string =>
+      `Labels ${yearId} ${firstLabel} x${count}`,
+  },
+
+  receipt: {
+    heading: "Receipt",
+    confirmed: "Confirmed",
+    confirmedBy: "Confirmed by",
+    onServer: "The server has this receipt.",
+    onPhone: "Saved on this phone. The server does not have this receipt yet.",
+    reopened: "The consignment has since been reopened, so this receipt no longer counts.",
+    allAsSent: "Everything arrived as sent.",
+    differences: (titles: number): string =>
+      `${formatCount(titles)} ${titles === 1 ? "title" : "titles"} did not arrive as sent.`,
+    sent: "Sent",
+    scanned: "Scanned",
+    byHand: "By hand",
+    accepted: "Accepted",
+    short: "Short",
+    excess: "Excess",
+    explanation:
+      "Accepted includes the damaged copies. By hand is what was added or taken off without a scan.",
+    unknownTitle: "Title not on this phone",
+    reasons: {
+      short: "Short",
+      excess: "Excess",
+      wet: "Wet",
+      torn: "Torn",
+      misprint: "Misprint",
+      other: "Other",
+    } satisfies Record<MismatchReason, string>,
+    fileName: (number: string, unitCode: string, revision: number): string =>
+      `Receipt ${number} ${unitCode}${revision > 1 ? ` revision ${revision}` : ""}`,
+  },
+};

@@ -1,0 +1,190 @@
+import { consignmentNumber, type Consignment, type UnitRef } from "@textbook-tracker/domain";
+import { paper } from "../constants/strings/paper";
+import { formatCount, formatDate } from "../utils/format";
+import { html, type Html } from "../utils/html";
+
+// Pure black and no fills, since a tired laser printer turns grey into speckle. The side margins
+// are padding, which holds even where a web view ignores the page's own margins.
+const sharedStyle = html`<style>
+  @page {
+    size: A4;
+    margin: 10mm 0;
+  }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+  }
+  body {
+    color: #000;
+    background: #fff;
+    font:
+      9pt/4.2mm system-ui,
+      sans-serif;
+    overflow-wrap: anywhere;
+    -webkit-text-size-adjust: none;
+  }
+  section + section {
+    break-before: page;
+  }
+  .document {
+    padding: 0 10mm;
+  }
+  header {
+    display: flex;
+    justify-content: space-between;
+    padding-bottom: 1mm;
+    border-bottom: 0.6mm solid;
+    font-size: 15pt;
+    line-height: 7mm;
+    font-weight: bold;
+  }
+  h1 {
+    font: inherit;
+  }
+  .parties,
+  .facts,
+  .signatures {
+    display: flex;
+  }
+  .parties {
+    margin-top: 1.5mm;
+  }
+  .parties > div,
+  .facts > div {
+    width: 50%;
+    padding-right: 3mm;
+  }
+  .facts > :nth-child(-n + 2) {
+    width: 25%;
+  }
+  .parties b {
+    display: block;
+    font-size: 11pt;
+    line-height: 5mm;
+  }
+  .facts {
+    flex-wrap: wrap;
+    margin: 1mm 0 1.5mm;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  tr,
+  .signatures {
+    break-inside: avoid;
+  }
+  th,
+  td {
+    padding: 0.2mm 1.2mm;
+    border: 0.2mm solid;
+    text-align: left;
+  }
+  .figure {
+    width: 17mm;
+    text-align: right;
+    white-space: nowrap;
+  }
+  .total,
+  .differs {
+    font-weight: bold;
+  }
+  .total {
+    break-before: avoid;
+  }
+  .signatures {
+    break-before: avoid;
+    justify-content: space-between;
+    padding-top: 14mm;
+    font-size: 8pt;
+  }
+  .signatures > div {
+    width: 31%;
+    border-top: 0.2mm solid;
+  }
+</style>`;
+
+/** A whole A4 document that can load nothing and run nothing. */
+export function printable(title: string, style: Html, sections: Html[]): Html {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
+        />
+        <title>${title}</title>
+        ${sharedStyle} ${style}
+      </head>
+      <body>
+        ${sections}
+      </body>
+    </html>`;
+}
+
+type Heading = Pick<Consignment, "id" | "yearId" | "from" | "to" | "vehicle" | "dispatchedAt">;
+type Fact = readonly [label: string, value: string];
+
+const party = (label: string, unit: UnitRef): Html =>
+  html`<div>
+    ${label} · ${paper.unitCode(unit.code)}<b><bdi>${unit.name}</bdi></b>
+  </div>`;
+
+/** The document's name, the consignment's number, both units and a line of facts. */
+export function letterhead(name: string, consignment: Heading, moreFacts: Fact[] = []): Html {
+  const facts: Fact[] = [
+    [paper.year, consignment.yearId],
+    [paper.dispatched, formatDate(consignment.dispatchedAt)],
+    // Left as a line to write on when the lorry was not yet known.
+    [paper.vehicle, consignment.vehicle || "_".repeat(20)],
+    ...moreFacts,
+  ];
+  return html`<header>
+      <h1>${name}</h1>
+      ${paper.consignment(consignmentNumber(consignment.id))}
+    </header>
+    <div class="parties">
+      ${party(paper.from, consignment.from)} ${party(paper.to, consignment.to)}
+    </div>
+    <div class="facts">
+      ${facts.map(
+        ([label, value]) =>
+          html`<div>
+            ${label} <b><bdi>${value}</bdi></b>
+          </div>`,
+      )}
+    </div>`;
+}
+
+/** Repeats on every page, and names the consignment so that a loose page finds its way back. */
+export function tableHead(
+  shipmentId: string,
+  textColumns: string[],
+  figureColumns: string[],
+): Html {
+  return html`<thead>
+    <tr>
+      <th>${paper.titlesIn(consignmentNumber(shipmentId))}</th>
+      ${textColumns.map((column) => html`<th>${column}</th>`)}
+      ${figureColumns.map((column) => html`<th class="figure">${column}</th>`)}
+    </tr>
+  </thead>`;
+}
+
+/** Null leaves a cell blank. */
+export const figureCells = (figures: (number | null)[]): Html[] =>
+  figures.map((figure) => html`<td class="figure">${figure !== null && formatCount(figure)}</td>`);
+
+export const sumOf = <Row>(rows: readonly Row[], figure: (row: Row) => number): number =>
+  rows.reduce((total, row) => total + figure(row), 0);
+
+export const signatures = (signers: string[]): Html =>
+  html`<div class="signatures">
+    ${signers.map((who) => html`<div>${paper.signHere(who)}</div>`)}
+  </div>`;
+
+export const inGroupsOf = (size: number, parts: Html[]): Html[][] =>
+  Array.from({ length: Math.ceil(parts.length / size) }, (_, i) =>
+    parts.slice(i * size, (i + 1) * size),
+  );
