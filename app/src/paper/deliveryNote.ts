@@ -16,6 +16,7 @@ import { noteCodeImage } from "./qrImage";
 
 const words = paper.note;
 const CODES_PER_ROW = 3;
+const NOTES_PER_STEP = 5;
 
 // A camera that is close enough to read one code has its neighbours out of view.
 const style = html`<style>
@@ -105,14 +106,27 @@ export function deliveryNotesFileName(notes: readonly DeliveryNote[]): string {
     : words.batchFileName(notes.length, formatDate(first.dispatchedAt));
 }
 
+const noteSection = (note: DeliveryNote): Html =>
+  html`<section class="document">
+    ${letterhead(words.heading, { ...note, id: note.shipmentId })} ${linesTable(note)}
+    ${signatures([paper.sender, paper.driver, paper.receiver])} ${codeRows(note)}
+  </section>`;
+
 /** One A4 document in which each note starts a page. */
 export function deliveryNotesHtml(notes: readonly DeliveryNote[]): Html {
-  const sections = notes.map(
-    (note) =>
-      html`<section class="document">
-        ${letterhead(words.heading, { ...note, id: note.shipmentId })} ${linesTable(note)}
-        ${signatures([paper.sender, paper.driver, paper.receiver])} ${codeRows(note)}
-      </section>`,
-  );
+  return printable(deliveryNotesFileName(notes), style, notes.map(noteSection));
+}
+
+/** The same document, made a few notes at a time, so that a whole block does not freeze a phone. */
+export async function deliveryNotesHtmlInSteps(
+  notes: readonly DeliveryNote[],
+  onProgress: (notesDone: number) => void,
+): Promise<Html> {
+  const sections: Html[] = [];
+  for (const step of inGroupsOf(NOTES_PER_STEP, notes)) {
+    await new Promise((resolve) => setTimeout(resolve));
+    sections.push(...step.map(noteSection));
+    onProgress(sections.length);
+  }
   return printable(deliveryNotesFileName(notes), style, sections);
 }

@@ -184,7 +184,7 @@ export const signatures = (signers: string[]): Html =>
     ${signers.map((who) => html`<div>${paper.signHere(who)}</div>`)}
   </div>`;
 
-export const inGroupsOf = (size: number, parts: Html[]): Html[][] =>
+export const inGroupsOf = <Part>(size: number, parts: readonly Part[]): Part[][] =>
   Array.from({ length: Math.ceil(parts.length / size) }, (_, i) =>
     parts.slice(i * size, (i + 1) * size),
   );

@@ -1,6 +1,10 @@
 import { consignmentNumber } from "@textbook-tracker/domain";
 import { describe, expect, test } from "vitest";
-import { deliveryNotesFileName, deliveryNotesHtml } from "../../src/paper/deliveryNote";
+import {
+  deliveryNotesFileName,
+  deliveryNotesHtml,
+  deliveryNotesHtmlInSteps,
+} from "../../src/paper/deliveryNote";
 import { labelSheetFileName, labelSheetHtml } from "../../src/paper/labelSheet";
 import { receiptSummaryFileName, receiptSummaryHtml } from "../../src/paper/receiptSummary";
 import { labelsOf, sampleReceipt } from "./support/sampleDocuments";
@@ -30,6 +34,14 @@ describe("the delivery note", () => {
       ["1", "1,000", "", ""],
       ["4", "1,150", "", ""],
     ]);
+  });
+
+  test("made in steps is the same document, and reports progress", async () => {
+    const notes = Array.from({ length: 7 }, (_, seed) => sampleNote(2, 2, seed));
+    const progress = [];
+    const page = await deliveryNotesHtmlInSteps(notes, (done) => progress.push(done));
+    expect(String(page)).toBe(String(deliveryNotesHtml(notes)));
+    expect(progress).toEqual([5, 7]);
   });
 
   test("says what its codes leave out, and only then", () => {
