@@ -37,6 +37,7 @@ export function CameraFeed({
   // up the camera's events holds up the ticks too.
   useEffect(() => {
     if (!allowed) return;
+    sightings.cameraRestarted();
     const ticker = setInterval(() => {
       if (!sawCode.current) sightings.examine([], performance.now());
       sawCode.current = false;

@@ -1,0 +1,235 @@
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState, Linking, TextInput } from "react-native";
+import { BarcodeCamera, CodeEntry, playFeedback } from "../../src/scanner";
+import { device, holdBeforeCamera, resetDevice, showToCamera, wait } from "./support/devices";
+
+const ISBN = "9780306406157";
+const LABEL = "036000291452";
+const Stack = createNativeStackNavigator();
+const navigation = createNavigationContainerRef();
+
+const onScreen = (content) => (
+  <NavigationContainer ref={navigation}>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Scan">{() => content}</Stack.Screen>
+      <Stack.Screen name="Elsewhere">{() => null}</Stack.Screen>
+    </Stack.Navigator>
+  </NavigationContainer>
+);
+
+async function open(content) {
+  render(onScreen(content));
+  await wait(0);
+}
+
+async function setAppState(state) {
+  AppState.currentState = state;
+  await act(async () => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
+  });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  resetDevice();
+  AppState.currentState = "active";
+});
+
+describe("BarcodeCamera", () => {
+  const onShown = jest.fn();
+  const shown = () => onShown.mock.calls.map(([code]) => code);
+  const camera = (props = {}) => <BarcodeCamera onShown={onShown} {...props} />;
+
+  it("asks for the camera, then reads EAN-13 and Code 128 only", async () => {
+    device.permission = "undetermined";
+    await open(camera({ torch: true }));
+    expect(device.timesAsked).toBe(1);
+    expect(screen.getByTestId("camera").props).toMatchObject({
+      enableTorch: true,
+      barcodeScannerSettings: { barcodeTypes: ["ean13", "code128"] },
+    });
+  });
+
+  it("counts a held book once, says when the view is clear, and counts the next", async () => {
+    const onClearChange = jest.fn();
+    await open(camera({ onClearChange }));
+    await holdBeforeCamera([ISBN], 3000);
+    expect(shown()).toEqual([ISBN]);
+    expect(onClearChange.mock.calls).toEqual([[false]]);
+    await wait(1100);
+    expect(onClearChange.mock.calls).toEqual([[false], [true]]);
+    await showToCamera(ISBN);
+    expect(shown()).toEqual([ISBN, ISBN]);
+  });
+
+  it("counts once a book so still that its events are throttled", async () => {
+    await open(camera());
+    await holdBeforeCamera([ISBN], 10_000, 650);
+    expect(shown()).toEqual([ISBN]);
+  });
+
+  it("names the label that alternates with an ISBN", async () => {
+    await open(camera());
+    await holdBeforeCamera([LABEL, ISBN], 3000);
+    expect(onShown.mock.calls).toEqual([
+      [LABEL, []],
+      [ISBN, [LABEL]],
+    ]);
+  });
+
+  it.each([
+    ["a label with a leading zero", { type: "code128", data: LABEL }, [LABEL]],
+    ["an EAN-13 whose zero iOS dropped", { type: "ean13", data: LABEL }, [`0${LABEL}`]],
+    ["the same as UPC-A", { type: "upc_a", data: LABEL, raw: LABEL }, [`0${LABEL}`]],
+    ["Android's raw value", { type: "ean13", data: "0306406152", raw: ISBN }, [ISBN]],
+    ["Android's missing value", { type: "code128", data: "null", raw: "null" }, []],
+    ["part of an EAN-13", { type: "ean13", data: "97803064" }, []],
+  ])("gives the printed code or nothing for %s", async (_, result, expected) => {
+    await open(camera());
+    await showToCamera(result);
+    expect(shown()).toEqual(expected);
+  });
+
+  it("reports nothing during a pause, nor afterwards for the book still in view", async () => {
+    await open(camera({ paused: true }));
+    await holdBeforeCamera([ISBN]);
+    const latest = jest.fn();
+    screen.rerender(onScreen(camera({ onShown: latest })));
+    await showToCamera(ISBN);
+    expect(latest).not.toHaveBeenCalled();
+    await showToCamera(ISBN);
+    expect(latest).toHaveBeenCalledTimes(1);
+    expect(onShown).not.toHaveBeenCalled();
+  });
+
+  it("is off behind another screen, and counts again on return", async () => {
+    await open(camera());
+    await holdBeforeCamera([ISBN]);
+    await act(async () => navigation.navigate("Elsewhere"));
+    expect(screen.queryByTestId("camera", { includeHiddenElements: true })).toBeNull();
+    await act(async () => navigation.goBack());
+    await showToCamera(ISBN);
+    expect(shown()).toEqual([ISBN, ISBN]);
+  });
+
+  it("is off during a phone call, and does not recount the book that stayed in view", async () => {
+    await open(camera());
+    await holdBeforeCamera([ISBN]);
+    await setAppState("background");
+    expect(screen.queryByTestId("camera")).toBeNull();
+    await wait(60_000);
+    await setAppState("active");
+    await wait(1500);
+    fireEvent(screen.getByTestId("camera"), "cameraReady");
+    await wait(1200);
+    await holdBeforeCamera([ISBN]);
+    expect(shown()).toEqual([ISBN]);
+  });
+
+  it("explains a refusal, opens settings, and starts once it is allowed there", async () => {
+    const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+    Object.assign(device, { permission: "undetermined", answer: "denied" });
+    await open(camera());
+    await setAppState("background");
+    await setAppState("active");
+    expect(device.timesAsked).toBe(1);
+    expect(screen.getByText("Camera access is off")).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole("button", { name: "Open settings" }));
+    expect(openSettings).toHaveBeenCalledTimes(1);
+
+    await setAppState("background");
+    device.permission = "granted";
+    await setAppState("active");
+    expect(screen.getByTestId("camera")).toBeOnTheScreen();
+  });
+
+  it("says when the camera does not start, and retries", async () => {
+    await open(camera());
+    fireEvent(screen.getByTestId("camera"), "mountError", { message: "in use" });
+    expect(screen.getByText("The camera did not start")).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+    await wait(0);
+    expect(screen.getByTestId("camera")).toBeOnTheScreen();
+  });
+});
+
+describe("CodeEntry", () => {
+  const onCode = jest.fn();
+  const field = () => screen.getByLabelText("Type a code");
+
+  /** Types key by key after what the field already holds, and ends with CR and LF. */
+  function scan(code, held = "") {
+    for (let i = 1; i <= code.length; i++) fireEvent.changeText(field(), held + code.slice(0, i));
+    fireEvent(field(), "submitEditing");
+    fireEvent(field(), "submitEditing");
+  }
+
+  it("gives 40 calls for 40 codes from a keyboard-style scanner, and clears itself", async () => {
+    await open(<CodeEntry onCode={onCode} />);
+    for (let i = 0; i < 40; i++) {
+      jest.mocked(TextInput.prototype.clear).mockClear();
+      scan(ISBN);
+      expect(TextInput.prototype.clear).toHaveBeenCalled();
+      await wait(50);
+    }
+    expect(onCode.mock.calls).toEqual(Array(40).fill([ISBN]));
+    expect(field().props.submitBehavior).toBe("submit");
+  });
+
+  it("keeps codes apart when the phone is too slow to clear the field between them", async () => {
+    await open(<CodeEntry onCode={onCode} />);
+    scan(ISBN);
+    scan(ISBN, ISBN);
+    scan(LABEL, ISBN + ISBN);
+    scan(ISBN);
+    expect(onCode.mock.calls.flat()).toEqual([ISBN, ISBN, LABEL, ISBN]);
+  });
+
+  it("takes the same pasted code twice with Add, and nothing that is blank", async () => {
+    await open(<CodeEntry onCode={onCode} />);
+    for (const text of [ISBN, ISBN, " - "]) {
+      fireEvent.changeText(field(), text);
+      fireEvent.press(screen.getByRole("button", { name: "Add" }));
+    }
+    expect(onCode.mock.calls.flat()).toEqual([ISBN, ISBN]);
+  });
+
+  it("takes the focus without the keyboard, which comes when it is tapped", async () => {
+    await open(<CodeEntry onCode={onCode} paused />);
+    expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+    screen.rerender(onScreen(<CodeEntry onCode={onCode} />));
+    expect(TextInput.prototype.focus).toHaveBeenCalled();
+    expect(field().props).toMatchObject({ showSoftInputOnFocus: false, inputMode: "none" });
+    fireEvent(field(), "touchStart");
+    expect(field().props).toMatchObject({ showSoftInputOnFocus: true, inputMode: "text" });
+  });
+});
+
+describe("playFeedback", () => {
+  it("gives each kind its own sound and vibration, in silent mode too", async () => {
+    await open(<CodeEntry onCode={() => {}} />);
+    const kinds = ["counted", "flagged", "complete"] as const;
+    kinds.forEach(playFeedback);
+    await wait(0);
+    expect(device.sounds).toEqual(kinds);
+    expect(new Set(device.vibrations).size).toBe(3);
+    expect(device.audioMode).toMatchObject({ playsInSilentMode: true });
+  });
+
+  it("sounds for each of 40 quick reads", async () => {
+    for (let i = 0; i < 40; i++) {
+      playFeedback("counted");
+      await wait(50);
+    }
+    expect(device.sounds).toHaveLength(40);
+  });
+
+  it("does not throw on a phone that can neither sound nor vibrate", async () => {
+    device.broken = true;
+    expect(() => playFeedback("flagged")).not.toThrow();
+    await wait(0);
+  });
+});
