@@ -1,4 +1,6 @@
 import type { Bundle } from "./model";
+import type { Dispatch } from "./items";
+import { invalid, type Refusal } from "./refusals";
 import type { PackedBundles } from "./wire";
 
 export function packBundles(bundles: readonly Bundle[]): PackedBundles {
@@ -17,4 +19,21 @@ export function unpackBundles({ titleIds, rows }: PackedBundles): Bundle[] {
     if (titleId === undefined) throw new RangeError(`Bundle ${label} names no title.`);
     return { label, titleId, copies };
   });
+}
+
+/** A line may hold loose copies beside its bundles, but never fewer copies than they do. */
+export function refuseManifest(
+  lines: Dispatch["lines"],
+  manifest: readonly Bundle[],
+): Refusal | null {
+  const room = new Map(lines.map((line) => [line.titleId, line.quantity]));
+  for (const { label, titleId, copies } of manifest) {
+    const left = (room.get(titleId) ?? 0) - copies;
+    if (left < 0)
+      return invalid(
+        `Bundle ${label} holds more copies than its title's line. Raise the quantity or remove the bundle.`,
+      );
+    room.set(titleId, left);
+  }
+  return null;
 }

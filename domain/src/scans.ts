@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MAX_CODE_LENGTH, toIsbn13, type ClassifiedCode } from "./codes";
+import { MAX_CODE_LENGTH, toIsbn13 } from "./codes";
 import { idSchema, instantSchema, MAX_LINE_COPIES, typedText, type Bundle } from "./model";
 
 /** `manual` and `damage` carry a signed quantity; `void` undoes the events that it names. */
@@ -65,7 +65,7 @@ export type Verdict = Pick<Scan, "titleId" | "qty" | "result">;
 
 /** What a read is worth, given what its code stands for (if anything) and the consignment so far. */
 export function judgeRead(
-  { codeType }: Pick<ClassifiedCode, "codeType">,
+  { codeType }: Pick<Scan, "codeType">,
   match: Pick<Bundle, "titleId" | "copies"> | null,
   consignment: { hasLine: (titleId: string) => boolean; labelIsCounted: boolean },
 ): Verdict {

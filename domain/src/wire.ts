@@ -89,7 +89,7 @@ export const pullQuerySchema = z.object({
     .string()
     .regex(new RegExp(`^\\d{4}-\\d{2}(,\\d{4}-\\d{2}){0,${MAX_EXTRA_YEARS - 1}}$`))
     .optional()
-    .describe("Academic years to include beside the current one, separated by commas."),
+    .describe("Academic years to include beside the current and later ones, separated by commas."),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
@@ -127,6 +127,10 @@ export const pullResponseSchema = z.object({
     .array(unitQuantitiesSchema)
     .optional()
     .describe("For admins: what each depot still needs sent."),
+  sentToMovedSchools: z
+    .array(unitQuantitiesSchema)
+    .optional()
+    .describe("For a depot's balance: what it sent to schools that have since left its block."),
   shipments: z.array(consignmentSchema).optional(),
   manifests: z.array(manifestSchema).optional().describe("Of open consignments."),
   scans: z

@@ -1,0 +1,32 @@
+import type { User } from "@textbook-tracker/domain";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { Database } from "../db/database";
+import { HttpError } from "../failures";
+import { userOfToken } from "./sessions";
+
+declare module "fastify" {
+  interface FastifyRequest {
+    /** Set on every route behind `requireUser`. */
+    user: User;
+  }
+}
+
+export const bearerToken = (request: FastifyRequest): string =>
+  request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? "";
+
+/** Guards every route of the given context, before any body is read. */
+export function requireUser(routes: FastifyInstance, database: Database): void {
+  routes.addHook("onRequest", async (request, reply) => {
+    const token = bearerToken(request);
+    const user = token && (await userOfToken(database, token));
+    if (!user) {
+      void reply.header("www-authenticate", "Bearer");
+      throw new HttpError(401, "Your session has ended. Sign in again.");
+    }
+    void reply.header("cache-control", "no-store");
+    request.user = user;
+  });
+  routes.addHook("onRoute", (route) => {
+    route.schema = { ...route.schema, security: [{ session: [] }] };
+  });
+}

@@ -1,0 +1,38 @@
+import { resolve } from "node:path";
+import { Option } from "commander";
+import { Database, type DatabaseLocation } from "../db/database";
+import { OperatorError } from "../failures";
+
+export interface DataOptions {
+  data?: string;
+}
+
+/** `npm run` moves to the project's root, but a path means what it did where it was typed. */
+export const typedPath = (path: string): string => resolve(process.env.INIT_CWD ?? ".", path);
+
+export const dataOption = (): Option =>
+  new Option(
+    "--data <folder>",
+    "the embedded database's folder, unless DATABASE_URL names a PostgreSQL (default: ./data)",
+  );
+
+export function locationOf({ data }: DataOptions): DatabaseLocation {
+  const { DATABASE_URL: url, DATABASE_OWNER_URL: ownerUrl } = process.env;
+  if (url && data)
+    throw new OperatorError("Both --data and DATABASE_URL name a database. Leave one of them out.");
+  return url
+    ? { kind: "postgres", url, ownerUrl: ownerUrl || undefined }
+    : { kind: "folder", path: data ? typedPath(data) : resolve("data") };
+}
+
+export async function withDatabase<Result>(
+  options: DataOptions,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await Database.open(locationOf(options));
+  try {
+    return await work(database);
+  } finally {
+    await database.close();
+  }
+}

@@ -1,0 +1,15 @@
+#!/usr/bin/env node
+import { Command } from "commander";
+import { OperatorError } from "../failures";
+import { serveCommand } from "./serve";
+
+const program = new Command("textbook-tracker")
+  .description("Follows a state's textbooks from warehouse to block depot to school.")
+  .addCommand(serveCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}

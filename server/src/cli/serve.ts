@@ -1,0 +1,23 @@
+import { Command } from "commander";
+import { WEB_APP_FOLDER } from "../paths";
+import { buildServer } from "../server";
+import { dataOption, withDatabase, type DataOptions } from "./dataOption";
+import { hostOption, listenUntilStopped, portOption, type AddressOptions } from "./listen";
+
+export const serveCommand = new Command("serve")
+  .description("run the service")
+  .addOption(portOption())
+  .addOption(hostOption())
+  .addOption(dataOption())
+  .action((options: AddressOptions & DataOptions) =>
+    withDatabase(options, async (database) => {
+      const server = await buildServer({
+        database,
+        webAppFolder: WEB_APP_FOLDER,
+        logger: { level: "warn" },
+      });
+      await listenUntilStopped(server, options, (address) =>
+        console.log(`Listening on ${address}`),
+      );
+    }),
+  );

@@ -1,0 +1,18 @@
+import type { Bundle } from "@textbook-tracker/domain";
+import { sql } from "drizzle-orm";
+import { arrayOf, queryRows, type Transaction } from "../db/database";
+
+/** The columns of `bundles` that make a Bundle. */
+export const bundleColumns = sql.raw(`label_code as label, title_id as "titleId", copies`);
+
+export async function findBundles(
+  tx: Transaction,
+  labels: readonly string[],
+): Promise<Map<string, Bundle>> {
+  if (labels.length === 0) return new Map();
+  const found = await queryRows<Bundle>(
+    tx,
+    sql`select ${bundleColumns} from bundles where label_code = any (${arrayOf("text", labels)})`,
+  );
+  return new Map(found.map((bundle) => [bundle.label, bundle]));
+}

@@ -1,0 +1,47 @@
+import type { Consignment } from "@textbook-tracker/domain";
+import { sql, type SQL } from "drizzle-orm";
+import { arrayOf, queryRows, type Transaction } from "../db/database";
+
+const step = sql.raw(
+  `'id', id, 'byUser', by_user, 'at', iso_instant(at), 'clientAt', iso_instant(client_at)`,
+);
+
+const listOf = (table: string, fields: SQL, order: string): SQL => sql`(
+  select coalesce(json_agg(json_build_object(${fields}) order by ${sql.raw(order)}), '[]')
+  from ${sql.raw(table)} where shipment_id = s.id)`;
+
+/** Those of the given consignments that are in scope, whole and in the given order. One statement, so each is consistent. */
+export function loadConsignments(tx: Transaction, ids: readonly string[]): Promise<Consignment[]> {
+  if (ids.length === 0) return Promise.resolve([]);
+  return queryRows<Consignment>(
+    tx,
+    sql`select s.id, s.year_id as "yearId", parties.sender as "from",
+        (select json_build_object('id', id, 'kind', kind, 'name', name, 'code', code) from units where id = s.to_unit_id) as "to",
+        s.status, s.revision, s.vehicle, s.replaces_id as "replacesId", s.bundle_count as "bundleCount",
+        iso_instant(s.dispatched_at) as "dispatchedAt", iso_instant(s.received_at) as "receivedAt",
+        ${listOf(
+          "shipment_lines",
+          sql`'titleId', title_id, 'expected', expected_qty, 'scanned', scanned_qty, 'byHand', manual_qty,
+            'markedDamaged', marked_damaged_qty`,
+          "title_id",
+        )} as lines,
+        ${listOf("status_events", sql`${step}, 'from', from_status, 'to', to_status, 'remark', remark`, "at")} as "statusEvents",
+        ${listOf("receipts", sql`${step}, 'revision', revision, 'lines', lines`, "revision")} as receipts,
+        ${listOf(
+          "resolutions",
+          sql`${step}, 'revision', revision, 'titleId', title_id, 'kind', kind, 'remark', remark,
+            'replacementId', replacement_id`,
+          "at",
+        )} as resolutions,
+        ${listOf(
+          "counting_spells",
+          sql`'byUser', by_user, 'revision', revision, 'late', late, 'events', events,
+            'firstAt', iso_instant(first_at), 'lastAt', iso_instant(last_at)`,
+          "first_at",
+        )} as counting,
+        parties.people
+      from unnest(${arrayOf("uuid", ids)}) with ordinality as wanted (id, position)
+      join shipments s using (id), shipment_parties(s.id) parties
+      order by wanted.position`,
+  );
+}

@@ -1,0 +1,5 @@
+export * from "./directory";
+export * from "./figures";
+export * from "./records";
+export * from "./shipments";
+export * from "./signIn";

@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+const transactionId = z.string().regex(/^\d{1,19}$/);
+
+const cursorSchema = z.object({
+  /** A digest of the epoch, scope and years that the cursor was made for. */
+  view: z.string(),
+  /** Rows written by this transaction or a later one are wanted. */
+  since: transactionId,
+  /** Set while a round has more pages. */
+  round: z
+    .object({
+      /** The oldest transaction still running when the round began, and so the next round's `since`. */
+      xmin: transactionId,
+      feed: z.string(),
+      after: z.string().regex(/^[\w:-]*$/),
+    })
+    .optional(),
+});
+export type Cursor = z.infer<typeof cursorSchema>;
+
+export const FROM_THE_START = "0";
+
+export const encodeCursor = (cursor: Cursor): string =>
+  Buffer.from(JSON.stringify(cursor)).toString("base64url");
+
+/** A cursor that cannot be read is treated like one for another view: the phone starts afresh. */
+export function decodeCursor(text: string): Cursor | undefined {
+  try {
+    return cursorSchema.parse(JSON.parse(Buffer.from(text, "base64url").toString()));
+  } catch {
+    return undefined;
+  }
+}

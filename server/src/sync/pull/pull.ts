@@ -1,0 +1,97 @@
+import { createHash } from "node:crypto";
+import type { PullQuery, PullResponse, User } from "@textbook-tracker/domain";
+import { sql } from "drizzle-orm";
+import { queryOne, type Database, type Transaction } from "../../db/database";
+import { bundleFeed } from "./bundleFeed";
+import { decodeCursor, encodeCursor, FROM_THE_START } from "./cursor";
+import { directoryFeed } from "./directoryFeed";
+import type { Feed, FeedContext } from "./feed";
+import { allocationFeed, depotNeedFeed, movedSchoolFeed } from "./quantityFeeds";
+import { manifestFeed, scanFeed, shipmentFeed } from "./shipmentFeeds";
+
+// A shipment comes before its manifest and its scans, which a phone keeps only for shipments that it has.
+const RECORD_FEEDS: Record<string, Feed> = {
+  directory: directoryFeed,
+  shipments: shipmentFeed,
+  manifests: manifestFeed,
+  scans: scanFeed,
+  allocations: allocationFeed,
+  depotNeeds: depotNeedFeed,
+  movedSchools: movedSchoolFeed,
+};
+const FEEDS_OF_PART = {
+  records: RECORD_FEEDS,
+  catalogue: { bundles: bundleFeed },
+  all: { ...RECORD_FEEDS, bundles: bundleFeed },
+};
+
+interface Standpoint {
+  epoch: string;
+  xmin: string;
+  xmax: string;
+  comingYears: string[];
+  /** A digest of the schools in the user's block: when one comes or goes, the phone starts afresh. */
+  schools: string | null;
+}
+
+/** Read before any feed, so that whatever a feed misses was written at or after `xmin`. */
+function readStandpoint(tx: Transaction, user: User): Promise<Standpoint> {
+  return queryOne<Standpoint>(
+    tx,
+    sql`select current_epoch() as epoch,
+      pg_snapshot_xmin(pg_current_snapshot())::text as xmin, pg_snapshot_xmax(pg_current_snapshot())::text as xmax,
+      array(
+        select id from academic_years where starts_on >= (select starts_on from academic_years where is_current) order by id
+      ) as "comingYears",
+      (select md5(string_agg(id::text, '' order by id)) from units where parent_id = ${user.unit.id} and kind = 'school') as schools`,
+  );
+}
+
+export function pull(database: Database, user: User, query: PullQuery): Promise<PullResponse> {
+  return database.asUser(user, async (tx) => {
+    const { epoch, xmin, xmax, comingYears, schools } = await readStandpoint(tx, user);
+    const part = query.part ?? "all";
+    const years = [...new Set([...comingYears, ...(query.years?.split(",") ?? [])])].sort();
+    // The catalogue is the same for everyone, so it outlives a change of user on a shared phone.
+    const scope =
+      part === "catalogue" ? comingYears : [user.role, user.unit.id, schools, years, comingYears];
+    const view = createHash("sha256")
+      .update(JSON.stringify([epoch, part, scope]))
+      .digest("base64url")
+      .slice(0, 16);
+
+    const given = decodeCursor(query.since ?? "");
+    const isUsable =
+      given?.view === view && BigInt(given.round?.xmin ?? given.since) <= BigInt(xmax);
+    const { since, round } = isUsable ? given : { since: FROM_THE_START, round: undefined };
+    const context: FeedContext = {
+      tx,
+      user,
+      years,
+      comingYears,
+      since: sql`${since}::xid8`,
+      isFresh: since === FROM_THE_START,
+    };
+
+    const page = { epoch, user, reset: !isUsable };
+    const feeds = Object.entries(FEEDS_OF_PART[part]);
+    const resumeAt = feeds.findIndex(([name]) => name === round?.feed);
+    const roundXmin = round?.xmin ?? xmin;
+    for (const [name, feed] of feeds.slice(Math.max(0, resumeAt))) {
+      const { content, resumeAfter } = await feed(context, name === round?.feed ? round.after : "");
+      const filled = Object.entries(content).filter(
+        ([, value]) => !Array.isArray(value) || value.length,
+      );
+      Object.assign(page, Object.fromEntries(filled));
+      if (resumeAfter) {
+        const cursor = encodeCursor({
+          view,
+          since,
+          round: { xmin: roundXmin, feed: name, after: resumeAfter },
+        });
+        return { ...page, cursor, more: true };
+      }
+    }
+    return { ...page, cursor: encodeCursor({ view, since: roundXmin }), more: false };
+  });
+}

@@ -1,0 +1,88 @@
+import { packBundles, type Bundle, type ScanEvent } from "@textbook-tracker/domain";
+import { sql, type SQL } from "drizzle-orm";
+import { bundleColumns } from "../../consignments/bundles";
+import { loadConsignments } from "../../consignments/load";
+import { arrayOf, queryRows } from "../../db/database";
+import { NOTHING, resumePoint, uuidAfter, type Feed, type FeedContext } from "./feed";
+
+// Sized so that a page arrives within the phone's 15 seconds on a weak signal.
+const SHIPMENTS_PER_PAGE = 100;
+const LABELS_PER_PAGE = 10_000;
+const SCANS_PER_PAGE = 3000;
+
+const isOpen = sql`s.status in ('dispatched', 'in_transit')`;
+
+/** An admin's scope is the whole state, but their phone holds only their own warehouse's consignments. */
+const isCached = ({ user }: FeedContext): SQL =>
+  user.role === "state_admin" ? sql`s.from_unit_id = ${user.unit.id}` : sql`true`;
+
+export const shipmentFeed: Feed = async (context, after) => {
+  // Later rounds ignore the year, so that a phone also learns of a past year's consignment closing.
+  const isWanted = context.isFresh
+    ? sql`(s.year_id = any (${arrayOf("text", context.years)}) or ${isOpen})`
+    : sql`s.tx >= ${context.since}`;
+  const changed = await queryRows<{ id: string }>(
+    context.tx,
+    sql`with wanted as materialized (select id from shipments s where ${isCached(context)} and ${isWanted})
+      select id from wanted where id > ${uuidAfter(after)} order by id limit ${SHIPMENTS_PER_PAGE}`,
+  );
+  return {
+    content: {
+      shipments: await loadConsignments(
+        context.tx,
+        changed.map(({ id }) => id),
+      ),
+    },
+    resumeAfter: resumePoint(changed, SHIPMENTS_PER_PAGE, ({ id }) => id),
+  };
+};
+
+/** Apart from the shipments, or a depot's 8,000 labels would travel again with every scan. */
+export const manifestFeed: Feed = async (context, after) => {
+  const opened = await queryRows<{ id: string; isOnPage: boolean }>(
+    context.tx,
+    sql`with wanted as materialized (
+        select id, bundle_count from shipments s
+        where ${isCached(context)} and ${isOpen} and s.tx >= ${context.since} and s.opened_tx >= ${context.since} and bundle_count > 0
+      )
+      select id, sum(bundle_count) over (order by id) - bundle_count < ${LABELS_PER_PAGE} as "isOnPage"
+      from wanted where id > ${uuidAfter(after)} order by id`,
+  );
+  const ids = opened.filter(({ isOnPage }) => isOnPage).map(({ id }) => id);
+  if (ids.length === 0) return NOTHING;
+  const manifests = await queryRows<{ shipmentId: string; bundles: Bundle[] }>(
+    context.tx,
+    sql`select wanted.id as "shipmentId", (
+        select json_agg(b) from (
+          select ${bundleColumns} from shipment_bundles join bundles using (label_code) where shipment_id = wanted.id
+        ) b) as bundles
+      from unnest(${arrayOf("uuid", ids)}) as wanted (id)`,
+  );
+  return {
+    content: {
+      manifests: manifests.map(({ shipmentId, bundles }) => ({
+        shipmentId,
+        ...packBundles(bundles),
+      })),
+    },
+    resumeAfter: ids.length < opened.length ? ids.at(-1) : undefined,
+  };
+};
+
+/** Only the receiver needs single scans, to merge them with its own, and only while it is counting. */
+export const scanFeed: Feed = async ({ tx, since, user }, after) => {
+  if (user.role === "state_admin") return NOTHING;
+  const rows = await queryRows<ScanEvent>(
+    tx,
+    sql`with wanted as materialized (
+        select e.* from shipments s
+        join scan_events e on e.shipment_id = s.id and e.tx >= case when s.opened_tx >= ${since} then '0' else ${since} end
+        where s.to_unit_id = ${user.unit.id} and ${isOpen} and s.tx >= ${since}
+      )
+      select id, shipment_id as "shipmentId", revision, code_type as "codeType", code, title_id as "titleId", qty, result,
+        to_json(voids) as voids, scanned_by as "scannedBy", iso_instant(scanned_at) as "scannedAt", device_id as "deviceId", late
+      from (select * from wanted where id > ${uuidAfter(after)} order by id limit ${SCANS_PER_PAGE}) page order by id`,
+  );
+  const scans = rows.map((scan) => ({ ...scan, voids: scan.voids ?? undefined }));
+  return { content: { scans }, resumeAfter: resumePoint(scans, SCANS_PER_PAGE, ({ id }) => id) };
+};

@@ -1,0 +1,26 @@
+import type { Answer, ItemKind, ItemOf, Refusal, User } from "@textbook-tracker/domain";
+import type { Transaction } from "../../db/database";
+
+export interface PushContext {
+  tx: Transaction;
+  user: User;
+  deviceId: string;
+}
+
+/** Applies a run of items in one transaction, and answers each in order. A refused item writes nothing. */
+export type RunHandler<Kind extends ItemKind> = (
+  context: PushContext,
+  items: ItemOf<Kind>[],
+) => Promise<Answer[]>;
+export type ItemHandler<Kind extends ItemKind> = (
+  context: PushContext,
+  item: ItemOf<Kind>,
+) => Promise<Answer>;
+
+export const APPLIED: Answer = { status: "applied" };
+export const rejected = (refusal: Refusal): Answer => ({ status: "rejected", ...refusal });
+export const waiting = (message: string): Answer => ({
+  status: "later",
+  cause: "waiting",
+  message,
+});

@@ -1,0 +1,140 @@
+import {
+  isCountable,
+  isLateScan,
+  judgeRead,
+  STATUS_AFTER,
+  Tally,
+  type ItemOf,
+  type TalliedEvent,
+} from "@textbook-tracker/domain";
+import { sql } from "drizzle-orm";
+import { findBundles } from "../../consignments/bundles";
+import { arrayOf, queryRows, tableOf } from "../../db/database";
+import { APPLIED, type PushContext, type RunHandler } from "./handler";
+import { changeStatus, lockShipment, touchShipment, type LockedShipment } from "./shipment";
+
+type ScanItem = ItemOf<"scan">;
+type StoredScan = TalliedEvent & { revision: number; scannedAt: string };
+
+/**
+ * The stored events that can affect what the new ones add: undos, and reads of the same labels.
+ * Leaving out the rest keeps a push as quick on a depot's 8,000th bundle as on its first.
+ */
+function relatedEvents(
+  { tx }: PushContext,
+  shipmentId: string,
+  items: ScanItem[],
+  labels: string[],
+): Promise<TalliedEvent[]> {
+  const voidedIds = items.flatMap(({ payload }) => payload.voids ?? []);
+  const columns = sql.raw(
+    `id, code_type as "codeType", code, title_id as "titleId", qty, result, to_json(voids) as voids, late`,
+  );
+  return queryRows<TalliedEvent>(
+    tx,
+    sql`with voided as materialized (
+        select * from scan_events where id = any (${arrayOf("uuid", voidedIds)})
+      ), same_label as materialized (
+        select * from scan_events where code_type = 'bundle'
+          and code = any (${arrayOf("text", labels)} || array(select code from voided where code_type = 'bundle'))
+      )
+      select ${columns} from (
+        select * from voided union all select * from same_label
+        union all select * from scan_events where code_type = 'void' and shipment_id = ${shipmentId}
+      ) related where shipment_id = ${shipmentId}`,
+  );
+}
+
+/** Stores scans and moves the lines' running tallies. The server judges each read again, against its own records. */
+export async function recordScans(
+  context: PushContext,
+  shipment: LockedShipment,
+  items: ScanItem[],
+): Promise<void> {
+  const labels = items
+    .filter(({ payload }) => payload.codeType === "bundle")
+    .map(({ payload }) => payload.code);
+  const bundles = await findBundles(context.tx, labels);
+  const tally = new Tally(await relatedEvents(context, shipment.id, items, labels));
+  const before = new Map(shipment.titleIds.map((titleId) => [titleId, tally.line(titleId)]));
+
+  const scans = items.map(({ id, createdAt, payload }): StoredScan => {
+    const { revision, codeType, code, titleId, qty, result, voids } = payload;
+    const late = isLateScan(shipment, revision);
+    const scan = {
+      id,
+      revision,
+      codeType,
+      code,
+      titleId,
+      qty,
+      result,
+      voids,
+      late,
+      scannedAt: createdAt,
+    };
+    // What the phone did not count never starts to count here: the teacher may have added it by hand.
+    if (codeType !== "void" && titleId !== null && isCountable(scan)) {
+      const match = codeType === "bundle" ? (bundles.get(code) ?? null) : { titleId, copies: qty };
+      Object.assign(
+        scan,
+        judgeRead(scan, match, {
+          hasLine: (line) => before.has(line),
+          labelIsCounted: tally.hasLabel(code),
+        }),
+      );
+    }
+    tally.add(scan);
+    return scan;
+  });
+
+  const shifts = [...before].flatMap(([titleId, was]) => {
+    const now = tally.line(titleId);
+    const shift = {
+      scanned: now.scanned - was.scanned,
+      byHand: now.byHand - was.byHand,
+      damaged: now.markedDamaged - was.markedDamaged,
+    };
+    return Object.values(shift).some(Boolean) ? [{ titleId, ...shift }] : [];
+  });
+
+  await context.tx.execute(sql`
+    with stored as (
+      insert into scan_events
+        (id, revision, code_type, code, title_id, qty, result, voids, late, scanned_at, shipment_id, scanned_by, device_id)
+      select given.*, ${shipment.id}::uuid, ${context.user.id}::uuid, ${context.deviceId}::uuid from ${tableOf(
+        scans,
+        `id uuid, revision int, "codeType" scan_code_type, code text, "titleId" uuid, qty int, result scan_result,
+         voids uuid[], late boolean, "scannedAt" timestamptz`,
+      )}
+      returning revision, late
+    ), spells as (
+      insert into counting_spells as spell (shipment_id, by_user, revision, late, events, first_at, last_at)
+      select ${shipment.id}::uuid, ${context.user.id}::uuid, revision, late, count(*), clock_timestamp(), clock_timestamp()
+      from stored group by revision, late
+      on conflict (shipment_id, by_user, revision, late) do update set events = spell.events + excluded.events, last_at = excluded.last_at
+    )
+    update shipment_lines set scanned_qty = scanned_qty + scanned, manual_qty = manual_qty + "byHand",
+      marked_damaged_qty = marked_damaged_qty + damaged
+    from ${tableOf(shifts, `"titleId" uuid, scanned bigint, "byHand" bigint, damaged bigint`)}
+    where shipment_id = ${shipment.id} and title_id = "titleId"`);
+}
+
+/** The items are consecutive scans of one shipment and one revision. */
+export const applyScans: RunHandler<"scan"> = async (context, items) => {
+  const [first] = items;
+  if (!first) return [];
+  const { shipment, answer } = await lockShipment(
+    context,
+    first.payload.shipmentId,
+    "count",
+    first.payload.revision,
+  );
+  if (!shipment) return items.map(() => answer);
+
+  if (shipment.status === "dispatched")
+    await changeStatus(context, [shipment.id], shipment.status, STATUS_AFTER.count);
+  else await touchShipment(context, shipment.id);
+  await recordScans(context, shipment, items);
+  return items.map(() => APPLIED);
+};

@@ -1,0 +1,101 @@
+import {
+  conflict,
+  forbidden,
+  isReceived,
+  refuseAction,
+  refuseActor,
+  type Action,
+  type Answer,
+  type FlowState,
+  type Status,
+} from "@textbook-tracker/domain";
+import { sql } from "drizzle-orm";
+import { arrayOf, queryOne, queryRows } from "../../db/database";
+import { rejected, waiting, type PushContext } from "./handler";
+
+export interface LockedShipment extends FlowState {
+  id: string;
+  titleIds: string[];
+}
+
+type Opened =
+  { shipment: LockedShipment; answer?: undefined } | { shipment?: undefined; answer: Answer };
+
+async function explainAbsence({ tx }: PushContext, shipmentId: string): Promise<Answer | null> {
+  const { isVisible, exists, wasRefused } = await queryOne<Record<string, boolean>>(
+    tx,
+    sql`select exists (select from shipments where id = ${shipmentId}) as "isVisible", shipment_exists(${shipmentId}) as exists,
+      exists (select from push_answers where item_id = ${shipmentId} and answer ->> 'status' = 'rejected') as "wasRefused"`,
+  );
+  if (isVisible) return null;
+  if (exists) return rejected(forbidden("This consignment belongs to another school or block."));
+  if (wasRefused)
+    return rejected(conflict("This consignment's dispatch was refused, so it does not exist."));
+  return waiting("The sender's phone has not sent this consignment to the server yet.");
+}
+
+/** Locks a shipment until the transaction ends, so that its changes take turns, and checks who is acting. */
+export async function lockShipment(
+  context: PushContext,
+  shipmentId: string,
+  action: Action,
+  seenRevision = 1,
+): Promise<Opened> {
+  const [shipment] = await queryRows<LockedShipment>(
+    context.tx,
+    sql`select id, status, revision, json_build_object('id', from_unit_id) as "from",
+        json_build_object('id', to_unit_id, 'kind', case when school_id is null then 'block_depot' else 'school' end) as "to",
+        array(select title_id::text from shipment_lines where shipment_id = shipments.id) as "titleIds"
+      from shipments where id = ${shipmentId} for no key update`,
+  );
+  if (!shipment) {
+    const answer = await explainAbsence(context, shipmentId);
+    // No answer means that the dispatch committed between the two queries.
+    return answer ? { answer } : lockShipment(context, shipmentId, action, seenRevision);
+  }
+  const refusal = refuseActor(action, context.user, shipment);
+  if (refusal) return { answer: rejected(refusal) };
+  // Only after a restore, until the admin's phone sends its reopening again.
+  if (seenRevision > shipment.revision)
+    return { answer: waiting("The reopening of this consignment has not reached the server yet.") };
+  return { shipment };
+}
+
+/** As lockShipment, and also checks that the status flow allows the action. */
+export async function lockForAction(
+  context: PushContext,
+  action: Action,
+  { shipmentId, revision }: { shipmentId: string; revision?: number },
+): Promise<Opened> {
+  const opened = await lockShipment(context, shipmentId, action, revision);
+  const refusal = opened.shipment && refuseAction(action, context.user, opened.shipment, revision);
+  return refusal ? { answer: rejected(refusal) } : opened;
+}
+
+/** The one way that a status changes. Write the lines first: the figures are restated from them here. */
+export async function changeStatus(
+  { tx }: PushContext,
+  shipmentIds: string[],
+  from: Status,
+  to: Status,
+  remark: string | null = null,
+): Promise<void> {
+  const alsoSet = isReceived(to)
+    ? sql`, received_at = now()`
+    : isReceived(from)
+      ? sql`, received_at = null, revision = revision + 1`
+      : to === "dispatched"
+        ? sql`, dispatched_at = now()`
+        : sql``;
+  await tx.execute(sql`
+    with changed as (
+      update shipments set status = ${to}, updated_at = now() ${alsoSet} where id = any (${arrayOf("uuid", shipmentIds)}) returning id
+    )
+    insert into status_events (shipment_id, from_status, to_status, remark, by_user, client_at)
+    select id, ${from}::shipment_status, ${to}::shipment_status, ${remark}::text, acting_user_id(), acting_client_time() from changed`);
+}
+
+/** Makes the next pull carry a shipment whose parts have changed. */
+export async function touchShipment({ tx }: PushContext, shipmentId: string): Promise<void> {
+  await tx.execute(sql`update shipments set updated_at = now() where id = ${shipmentId}`);
+}

@@ -1,0 +1,45 @@
+import {
+  MAX_PUSH_BYTES,
+  problemSchema,
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from "@textbook-tracker/domain";
+import { loggable } from "../http/problems";
+import type { Routes } from "../http/types";
+import { pull } from "./pull/pull";
+import { push } from "./push/push";
+
+export const syncRoutes: Routes = async (routes, { database }) => {
+  // Pages hold tens of thousands of rows, so the tests check them against the schema, not each request.
+  routes.setSerializerCompiler(() => (body) => JSON.stringify(body));
+
+  routes.get(
+    "/sync/pull",
+    {
+      schema: {
+        summary: "What changed in the user's scope since a cursor",
+        querystring: pullQuerySchema,
+        response: { 200: pullResponseSchema, "4xx": problemSchema },
+      },
+    },
+    (request) => pull(database, request.user, request.query),
+  );
+
+  routes.post(
+    "/sync/push",
+    {
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: {
+        summary: "Applies outbox items in order, and answers each",
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema, "4xx": problemSchema },
+      },
+    },
+    (request) =>
+      push(database, request.user, request.body, (error) =>
+        request.log.error({ failure: loggable(error) }, "an item could not be stored"),
+      ),
+  );
+};

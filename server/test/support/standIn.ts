@@ -1,0 +1,41 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Database } from "../../src/db/database";
+import { buildServer, type ServerOptions } from "../../src/server";
+
+export interface Switches {
+  /** Added to every request. */
+  latencyMs: number;
+  /** Drops each connection before the request is read. */
+  offline: boolean;
+  /** Does the work, then drops the connection in place of the answer. */
+  loseAnswers: boolean;
+  /** Refuses every sync request with this HTTP status. */
+  rejectWith: number | null;
+}
+
+/** The real server on loopback, behind switches that play a bad network. It has no endpoints of its own. */
+export async function startStandIn(database: Database, options: Partial<ServerOptions> = {}) {
+  const switches: Switches = { latencyMs: 0, offline: false, loseAnswers: false, rejectWith: null };
+  const server = await buildServer({ database, ...options });
+  const [serve] = server.server.listeners("request");
+  server.server.removeAllListeners("request").on("request", async (request, response) => {
+    if (switches.offline) return request.socket.destroy();
+    if (switches.latencyMs) await sleep(switches.latencyMs);
+    if (switches.rejectWith && request.url.startsWith("/sync/")) {
+      response.writeHead(switches.rejectWith, { "content-type": "application/json" });
+      return response.end(JSON.stringify({ message: "Refused by the stand-in." }));
+    }
+    if (switches.loseAnswers) response.writeHead = () => response.destroy();
+    serve(request, response);
+  });
+  const url = await server.listen({ port: 0, host: "127.0.0.1" });
+  return {
+    url,
+    server,
+    switches,
+    async close() {
+      server.server.closeAllConnections();
+      await server.close();
+    },
+  };
+}
