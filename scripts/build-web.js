@@ -38,7 +38,7 @@ function exportApp() {
   });
   // Both libraries would otherwise fetch these from a third party's CDN.
   copyFileSync(
-    resolveFor("barcode-detector", "zxing-wasm/reader/zxing_reader.wasm"),
+    fromApp.resolve("zxing-wasm/reader/zxing_reader.wasm"),
     join(dist, "zxing_reader.wasm"),
   );
   copyFileSync(

@@ -20,7 +20,7 @@ export interface Phone {
   context: BrowserContext;
   page: Page;
   faults: Fault[];
-  /** Slows the page's own thread by this factor, like a cheap phone's. Workers are not slowed. */
+  /** Slows the page's own thread by this factor, like a cheap phone's. */
   slowDown(factor: number): Promise<void>;
   close(): Promise<void>;
 }

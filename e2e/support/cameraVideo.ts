@@ -45,7 +45,7 @@ const NO_COLOUR = 128;
 
 const frameCount = (ms: number): number => Math.round((ms * FRAMES_PER_SECOND) / 1000);
 
-async function drawCode(code: PrintedCode): Promise<Picture> {
+export async function drawCode(code: PrintedCode): Promise<Picture> {
   const { format, text } =
     typeof code === "string"
       ? { format: toIsbn13(code) === code ? "ean13" : "code128", text: code }

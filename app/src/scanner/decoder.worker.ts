@@ -1,6 +1,8 @@
 /** The web build's barcode decoder. It runs in a worker, so that it never holds up the screen. */
-import { prepareZXingModule, readBarcodes, type ReaderOptions } from "zxing-wasm/reader";
+import { prepareZXingModule } from "zxing-wasm/reader";
 import type { CodeFormat } from "./feed";
+import { findCodes } from "./findCodes";
+import type { GreyPicture } from "./lighting";
 
 export type DecoderRequest = { formats: readonly CodeFormat[] } & (
   { frames: ReadableStream<VideoFrame> } | { picture: ImageBitmap; at: number }
@@ -9,37 +11,41 @@ export type DecoderRequest = { formats: readonly CodeFormat[] } & (
 export type DecoderAnswer =
   { kind: "ready" } | { kind: "failed" } | { kind: "frame"; codes: string[]; at: number };
 
-const ZXING_FORMATS = { ean13: "EAN13", code128: "Code128", qr: "QRCode" } as const;
-
-const READER_OPTIONS: ReaderOptions = {
-  // The price printed beside an ISBN is no part of it.
-  eanAddOnSymbol: "Ignore",
-  textMode: "Plain",
-  tryInvert: false,
-};
-
 const answer = (message: DecoderAnswer): void => postMessage(message);
-const canvas = new OffscreenCanvas(1, 1);
-const context = canvas.getContext("2d", { willReadFrequently: true });
+let codes: string[] = [];
+
+async function toGrey(picture: VideoFrame | ImageBitmap): Promise<GreyPicture> {
+  // A camera's own formats start with a plane of brightness. Copying it needs no canvas, which
+  // can make a worker wait for the page's thread.
+  if ("format" in picture && ["I420", "NV12"].includes(picture.format ?? "")) {
+    const { width = 0, height = 0 } = picture.visibleRect ?? {};
+    const planes = new Uint8ClampedArray(picture.allocationSize());
+    await picture.copyTo(planes);
+    return { width, height, pixels: planes.subarray(0, width * height) };
+  }
+  const [width, height] =
+    "format" in picture
+      ? [picture.displayWidth, picture.displayHeight]
+      : [picture.width, picture.height];
+  const context = new OffscreenCanvas(width, height).getContext("2d", { willReadFrequently: true });
+  if (!context) throw new Error("This browser cannot draw in a worker");
+  context.drawImage(picture, 0, 0);
+  const { data } = context.getImageData(0, 0, width, height);
+  const pixels = new Uint8ClampedArray(width * height);
+  // Green carries most of a colour's brightness.
+  for (let i = 0; i < pixels.length; i++) pixels[i] = data[4 * i + 1] ?? 0;
+  return { width, height, pixels };
+}
 
 async function decode(
   picture: VideoFrame | ImageBitmap,
   at: number,
   formats: readonly CodeFormat[],
 ): Promise<void> {
-  if (!context) throw new Error("This browser cannot draw in a worker");
-  const [width, height] =
-    "displayWidth" in picture
-      ? [picture.displayWidth, picture.displayHeight]
-      : [picture.width, picture.height];
-  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
-  context.drawImage(picture, 0, 0);
+  const grey = await toGrey(picture);
   picture.close();
-  const results = await readBarcodes(context.getImageData(0, 0, width, height), {
-    ...READER_OPTIONS,
-    formats: formats.map((format) => ZXING_FORMATS[format]),
-  });
-  answer({ kind: "frame", codes: results.map(({ text }) => text).filter(Boolean), at });
+  codes = await findCodes(grey, formats, codes);
+  answer({ kind: "frame", codes, at });
 }
 
 async function serve(request: DecoderRequest): Promise<void> {
