@@ -17,11 +17,11 @@ export const dataOption = (): Option =>
   );
 
 export function locationOf({ data }: DataOptions): DatabaseLocation {
-  const { DATABASE_URL: url, DATABASE_OWNER_URL: ownerUrl } = process.env;
+  const url = process.env.DATABASE_URL;
   if (url && data)
     throw new OperatorError("Both --data and DATABASE_URL name a database. Leave one of them out.");
   return url
-    ? { kind: "postgres", url, ownerUrl: ownerUrl || undefined }
+    ? { kind: "postgres", url, ownerUrl: process.env.DATABASE_OWNER_URL || undefined }
     : { kind: "folder", path: data ? typedPath(data) : resolve("data") };
 }
 
