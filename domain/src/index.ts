@@ -1,6 +1,7 @@
 export * from "./bundles";
 export * from "./codes";
 export * from "./consignment";
+export * from "./csv";
 export * from "./discrepancies";
 export * from "./figures";
 export * from "./flow";

@@ -40,6 +40,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Sync: "outbox",
       Account: "account",
       Admin: "admin",
+      Audit: "audit",
     },
   },
 };

@@ -31,6 +31,7 @@ export type StackRoutes = {
   Sync: undefined;
   Account: undefined;
   Admin: undefined;
+  Audit: undefined;
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
