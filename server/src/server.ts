@@ -10,6 +10,7 @@ import {
   validatorCompiler,
 } from "fastify-type-provider-zod";
 import { z } from "zod";
+import type { SignInOptions } from "./auth/options";
 import { requireUser } from "./auth/requireUser";
 import type { Database } from "./db/database";
 import { answerWithProblem } from "./http/problems";
@@ -20,6 +21,7 @@ export interface ServerOptions {
   database: Database;
   /** The app's web build; without it only the API is served. */
   webAppFolder?: string;
+  signIn?: SignInOptions;
   logger?: FastifyServerOptions["logger"];
 }
 

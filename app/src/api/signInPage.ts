@@ -1,0 +1,37 @@
+import type { SignInConfig, TokenRequest } from "@textbook-tracker/domain";
+import { makeRedirectUri } from "expo-auth-session";
+import * as SecureStore from "expo-secure-store";
+import { openAuthSessionAsync } from "expo-web-browser";
+import { Linking } from "react-native";
+import {
+  ATTEMPT_KEY,
+  finishAttempt,
+  RETURN_PATH,
+  startAttempt,
+  type SignInAttempt,
+} from "./signInAttempt";
+
+/** Opens the state's sign-in page in the system browser. Null if the user backed out. */
+export async function openSignInPage(config: SignInConfig): Promise<TokenRequest | null> {
+  const { attempt, pageUrl } = await startAttempt(config, makeRedirectUri({ path: RETURN_PATH }));
+  await SecureStore.setItemAsync(ATTEMPT_KEY, JSON.stringify(attempt));
+  try {
+    const result = await openAuthSessionAsync(pageUrl, attempt.redirectUri, {
+      preferEphemeralSession: true,
+    });
+    return result.type === "success" ? finishAttempt(attempt, result.url) : null;
+  } finally {
+    await SecureStore.deleteItemAsync(ATTEMPT_KEY);
+  }
+}
+
+/** A phone short of memory closes the app behind the browser. The answer then launches it afresh. */
+export async function takeSignInResult(): Promise<TokenRequest | null> {
+  const launchUrl = await Linking.getInitialURL();
+  const saved = launchUrl && (await SecureStore.getItemAsync(ATTEMPT_KEY));
+  if (!saved) return null;
+  const attempt = JSON.parse(saved) as SignInAttempt;
+  if (!launchUrl.startsWith(attempt.redirectUri)) return null;
+  await SecureStore.deleteItemAsync(ATTEMPT_KEY);
+  return finishAttempt(attempt, launchUrl);
+}
