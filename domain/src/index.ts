@@ -6,6 +6,7 @@ export * from "./discrepancies";
 export * from "./figures";
 export * from "./flow";
 export * from "./items";
+export * from "./lookups";
 export * from "./model";
 export * from "./note";
 export * from "./receipt";

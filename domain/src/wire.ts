@@ -101,7 +101,7 @@ const unitQuantitiesSchema = z.object({
 export type UnitQuantities = z.infer<typeof unitQuantitiesSchema>;
 
 /** Bundles as [label, index into `titleIds`, copies]: a state has over a million. */
-const packedBundlesSchema = z.object({
+export const packedBundlesSchema = z.object({
   titleIds: z.array(idSchema),
   rows: z.array(z.tuple([z.string(), z.int(), z.int()])),
 });
@@ -144,3 +144,19 @@ export const pullResponseSchema = z.object({
     .describe("The size of the whole catalogue, on a fresh copy's first page of it."),
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
+
+/** The close code of a live socket whose token is missing or wrong, or whose session has ended. */
+export const LIVE_UNAUTHORIZED = 4401;
+export const LIVE_PING_SECONDS = 30;
+
+/** A live socket's first message. A token in the URL would end up in proxies' logs. */
+export const liveHelloSchema = z.object({ token: z.string().min(1).max(200) });
+
+/** Names the consignment that an admin is looking at, which may be another warehouse's. */
+export const liveWatchSchema = z.object({ watch: idSchema.nullable() });
+
+/** `changed`: pull the records. `catalogue`: pull the bundle catalogue. None carries data. */
+export const liveMessageSchema = z.object({
+  type: z.enum(["ready", "changed", "catalogue", "ping"]),
+});
+export type LiveMessage = z.infer<typeof liveMessageSchema>;

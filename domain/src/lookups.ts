@@ -1,0 +1,96 @@
+import { z } from "zod";
+import { labelSchema } from "./codes";
+import { consignmentSchema, STATUSES } from "./consignment";
+import { idSchema, instantSchema, titleSchema, typedText, yearIdSchema } from "./model";
+import { packedBundlesSchema } from "./wire";
+
+export const CONSIGNMENTS_PER_PAGE = 50;
+export const MAX_SEARCH_LENGTH = 100;
+
+/** As much of a consignment as a card in a list shows. */
+export const consignmentSummarySchema = consignmentSchema
+  .pick({
+    id: true,
+    yearId: true,
+    from: true,
+    to: true,
+    status: true,
+    revision: true,
+    vehicle: true,
+    replacesId: true,
+    bundleCount: true,
+    dispatchedAt: true,
+    receivedAt: true,
+  })
+  .extend({
+    lineCount: z.int(),
+    /** Copies over all lines. */
+    expected: z.int(),
+    counted: z.int(),
+    /** Null until there is a receipt in force. */
+    accepted: z.int().nullable(),
+    damaged: z.int(),
+    openDiscrepancy: z.boolean(),
+  });
+export type ConsignmentSummary = z.infer<typeof consignmentSummarySchema>;
+
+export const consignmentQuerySchema = z.object({
+  year: yearIdSchema.optional(),
+  status: z.enum(STATUSES).optional(),
+  openDiscrepancy: z
+    .stringbool()
+    .optional()
+    .describe("When true, only those with a line that is still to be resolved."),
+  search: typedText(MAX_SEARCH_LENGTH)
+    .optional()
+    .describe("Part of a unit's name or code or of the vehicle, or a whole consignment number."),
+  after: idSchema.optional().describe("The `next` of the page before."),
+});
+export type ConsignmentQuery = z.infer<typeof consignmentQuerySchema>;
+
+export const consignmentPageSchema = z.object({
+  consignments: z.array(consignmentSummarySchema).describe("Newest first."),
+  next: idSchema.nullable().describe("Null on the last page."),
+});
+export type ConsignmentPage = z.infer<typeof consignmentPageSchema>;
+
+export const consignmentLookupSchema = z.object({
+  consignment: consignmentSchema,
+  /** Read it with `unpackBundles`. */
+  manifest: packedBundlesSchema,
+});
+export type ConsignmentLookup = z.infer<typeof consignmentLookupSchema>;
+
+/** `counted` also covers a repeated read, which keeps its bundle counted if the first is undone. */
+export const READ_OUTCOMES = ["counted", "undone", "late", "foreign", "unknown"] as const;
+
+const bundleLegSchema = z.object({
+  consignment: consignmentSummarySchema,
+  onManifest: z.boolean(),
+  /** The receiver's reads of the label, oldest first. */
+  reads: z.array(
+    z.object({
+      id: idSchema,
+      /** The name of whoever scanned it. */
+      by: z.string(),
+      /** By the server's clock. */
+      at: instantSchema,
+      /** By the phone's clock. */
+      clientAt: instantSchema,
+      outcome: z.enum(READ_OUTCOMES),
+    }),
+  ),
+});
+export type BundleLeg = z.infer<typeof bundleLegSchema>;
+
+export const bundleTraceSchema = z.object({
+  bundle: z.object({
+    label: labelSchema,
+    yearId: yearIdSchema,
+    copies: z.int(),
+    title: titleSchema,
+    createdAt: instantSchema,
+  }),
+  legs: z.array(bundleLegSchema).describe("Those within the caller's scope, oldest first."),
+});
+export type BundleTrace = z.infer<typeof bundleTraceSchema>;
