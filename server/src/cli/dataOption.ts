@@ -3,6 +3,8 @@ import { Option } from "commander";
 import { Database, type DatabaseLocation } from "../db/database";
 import { OperatorError } from "../failures";
 
+export const DEFAULT_DATA_FOLDER = resolve("data");
+
 export interface DataOptions {
   data?: string;
 }
@@ -22,7 +24,7 @@ export function locationOf({ data }: DataOptions): DatabaseLocation {
     throw new OperatorError("Both --data and DATABASE_URL name a database. Leave one of them out.");
   return url
     ? { kind: "postgres", url, ownerUrl: process.env.DATABASE_OWNER_URL || undefined }
-    : { kind: "folder", path: data ? typedPath(data) : resolve("data") };
+    : { kind: "folder", path: data ? typedPath(data) : DEFAULT_DATA_FOLDER };
 }
 
 export async function withDatabase<Result>(

@@ -1,10 +1,12 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import { OperatorError } from "../failures";
+import { demoCommand } from "./demo";
 import { serveCommand } from "./serve";
 
 const program = new Command("textbook-tracker")
   .description("Follows a state's textbooks from warehouse to block depot to school.")
+  .addCommand(demoCommand)
   .addCommand(serveCommand);
 
 try {

@@ -16,3 +16,10 @@ export async function findBundles(
   );
   return new Map(found.map((bundle) => [bundle.label, bundle]));
 }
+
+export const loadManifest = (tx: Transaction, shipmentId: string): Promise<Bundle[]> =>
+  queryRows<Bundle>(
+    tx,
+    sql`select ${bundleColumns} from shipment_bundles join bundles using (label_code)
+      where shipment_id = ${shipmentId} order by label_code`,
+  );
