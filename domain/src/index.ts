@@ -1,3 +1,4 @@
+export * from "./audit";
 export * from "./bundles";
 export * from "./codes";
 export * from "./consignment";
@@ -11,6 +12,7 @@ export * from "./model";
 export * from "./note";
 export * from "./receipt";
 export * from "./refusals";
+export * from "./reports";
 export * from "./scans";
 export * from "./tally";
 export * from "./wire";

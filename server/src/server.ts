@@ -11,10 +11,12 @@ import {
 } from "fastify-type-provider-zod";
 import { z } from "zod";
 import type { SignInOptions } from "./auth/options";
+import { auditRoutes } from "./audit/routes";
 import { requireUser } from "./auth/requireUser";
 import type { Database } from "./db/database";
 import { answerWithProblem } from "./http/problems";
 import { serveWebApp } from "./http/webApp";
+import { reportRoutes } from "./reports/routes";
 import { syncRoutes } from "./sync/routes";
 
 export interface ServerOptions {
@@ -80,6 +82,8 @@ export async function buildServer({
   await server.register(async (signedIn) => {
     requireUser(signedIn, database);
     await signedIn.register(syncRoutes, { database });
+    await signedIn.register(reportRoutes, { database });
+    await signedIn.register(auditRoutes, { database });
   });
   await serveWebApp(server, webAppFolder);
   return server;

@@ -1,4 +1,4 @@
-import type { Answer } from "@textbook-tracker/domain";
+import { AUDIT_ACTIONS, type Answer } from "@textbook-tracker/domain";
 import { sql } from "drizzle-orm";
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant, randomId } from "./columns";
@@ -10,7 +10,7 @@ export const auditEvents = pgTable(
     id: bigint({ mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
     /** Null for the command line. */
     userId: uuid(),
-    action: text({ enum: ["create", "update", "status_change"] }).notNull(),
+    action: text({ enum: AUDIT_ACTIONS }).notNull(),
     entity: text().notNull(),
     /** Text, as a year's id is not a UUID. */
     entityId: text().notNull(),
@@ -21,11 +21,8 @@ export const auditEvents = pgTable(
       .default(sql`clock_timestamp()`),
     clientAt: instant(),
   },
-  (event) => [
-    index().on(event.at),
-    index().on(event.userId, event.at),
-    index().on(event.entity, event.at),
-  ],
+  // These two serve every filter of the viewer, which reads entity by entity.
+  (event) => [index().on(event.entity, event.at), index().on(event.userId, event.entity, event.at)],
 );
 
 /** Final answers, so that a replayed item gets the same one. An applied scan is its own record. */

@@ -1,0 +1,22 @@
+import { MAX_UNIT_CHOICES, type UnitChoicesQuery, type UnitRef } from "@textbook-tracker/domain";
+import { and, eq, sql } from "drizzle-orm";
+import type { Transaction } from "../db/database";
+import { units } from "../db/schema";
+
+/** Units in scope whose name or code holds every word. Inactive ones too, as they have past years. */
+export function findUnitChoices(
+  tx: Transaction,
+  { kind, blockId, search }: UnitChoicesQuery,
+): Promise<UnitRef[]> {
+  const holdsWords = search
+    .split(/\s+/)
+    .map((word) => sql`strpos(lower(name || ' ' || code), lower(${word})) > 0`);
+  return tx
+    .select({ id: units.id, kind: units.kind, name: units.name, code: units.code })
+    .from(units)
+    .where(
+      and(eq(units.kind, kind), blockId ? eq(units.parentId, blockId) : undefined, ...holdsWords),
+    )
+    .orderBy(units.name, units.id)
+    .limit(MAX_UNIT_CHOICES);
+}
