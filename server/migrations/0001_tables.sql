@@ -277,9 +277,8 @@ CREATE INDEX "units_kind_name_index" ON "units" USING btree ("kind","name");--> 
 CREATE INDEX "users_unit_id_index" ON "users" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "block_title_figures_tx_index" ON "block_title_figures" USING btree ("tx");--> statement-breakpoint
 CREATE INDEX "school_figures_block_id_year_id_index" ON "school_figures" USING btree ("block_id","year_id");--> statement-breakpoint
-CREATE INDEX "audit_events_at_index" ON "audit_events" USING btree ("at");--> statement-breakpoint
-CREATE INDEX "audit_events_user_id_at_index" ON "audit_events" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "audit_events_entity_at_index" ON "audit_events" USING btree ("entity","at");--> statement-breakpoint
+CREATE INDEX "audit_events_user_id_entity_at_index" ON "audit_events" USING btree ("user_id","entity","at");--> statement-breakpoint
 CREATE INDEX "scan_events_shipment_id_tx_index" ON "scan_events" USING btree ("shipment_id","tx");--> statement-breakpoint
 CREATE INDEX "scan_events_by_label" ON "scan_events" USING btree ("code") WHERE code_type = 'bundle';--> statement-breakpoint
 CREATE INDEX "scan_events_undoing" ON "scan_events" USING btree ("shipment_id") WHERE code_type = 'void';--> statement-breakpoint

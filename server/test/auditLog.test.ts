@@ -1,0 +1,95 @@
+import { AUDIT_ENTITIES, AUDIT_PAGE_ROWS, consignmentNumber } from "@textbook-tracker/domain";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { isbnScans, item } from "./support/items";
+import { openWorld, type World } from "./support/world";
+
+let world: World;
+beforeAll(async () => {
+  world = await openWorld();
+});
+afterAll(() => world.close());
+
+const pageOf = (query = {}) => world.admin.get("/api/audit", query);
+
+async function idsOf(query, afterEachPage = async () => {}) {
+  const pages = [await pageOf(query)];
+  while (pages.at(-1).next) {
+    expect(pages.at(-1).entries).toHaveLength(AUDIT_PAGE_ROWS);
+    await afterEachPage();
+    pages.push(await pageOf({ ...query, after: pages.at(-1).next }));
+  }
+  return pages.flatMap((page) => page.entries.map((entry) => entry.id));
+}
+
+const storedIds = async (condition) =>
+  (await world.sql(`select id::int from audit_events where ${condition} order by at desc, id desc`)).map(
+    ({ id }) => id,
+  );
+
+test("a status change shows who, before and after, both times, and names for its ids", async () => {
+  const { official, teacher, titles } = world;
+  const shipmentId = await world.send(teacher.unit, [[titles[0], 10]]);
+  const start = Date.now();
+  await official.apply(item("cancel", { shipmentId }, "2019-01-01T08:00:00.000Z"));
+
+  const { entries, names } = await pageOf({ userId: official.id });
+  const entry = entries.find(({ entity }) => entity === "shipment");
+  expect(entry).toMatchObject({
+    action: "status_change",
+    entityId: shipmentId,
+    userId: official.id,
+    before: { status: "dispatched" },
+    after: { status: "cancelled" },
+    clientAt: "2019-01-01T08:00:00.000Z",
+  });
+  expect(Date.parse(entry.at)).toBeGreaterThan(start - 1000);
+  expect(names).toEqual({
+    [shipmentId]: consignmentNumber(shipmentId),
+    [official.id]: "Staff of North Depot",
+    [official.unit.id]: "North Depot",
+    [teacher.unit.id]: "River School",
+    [titles[0].id]: "Class 1 · Maths · Hindi",
+  });
+});
+
+test("pages hold every entry once, newest first, while more are being written", async () => {
+  const id = await world.send(world.teacher.unit, [[world.titles[0], 10]]);
+  const scan = (count) => world.teacher.apply(...isbnScans(id, world.titles[0], count));
+  await scan(70);
+  const expected = await storedIds("true");
+  expect(await idsOf({}, () => scan(1))).toEqual(expected);
+});
+
+test("filters by user, entity and time combine, and entries of one instant page in order", async () => {
+  const { teacher, official } = world;
+  await world.sql(`
+    insert into audit_events (user_id, action, entity, entity_id, at)
+    select author::uuid, 'create', entity, n, at::timestamptz
+    from unnest('{${teacher.id},${official.id}}'::text[]) author, unnest('{title,unit}'::text[]) entity,
+      unnest('{2020-06-01 18:29:59.999999Z,2020-06-01 18:30Z,2020-06-02 18:29:59.999999Z,2020-06-02 18:30Z}'::text[]) at,
+      generate_series(1, 20) n`);
+  const day = { from: "2020-06-01T18:30:00.000Z", until: "2020-06-02T18:30:00.000Z" };
+  const onDay = "(at at time zone 'Asia/Kolkata')::date = '2020-06-02'";
+
+  expect(await idsOf(day)).toHaveLength(160);
+  expect(await idsOf(day)).toEqual(await storedIds(onDay));
+  expect(await idsOf({ entity: "unit" })).toEqual(await storedIds("entity = 'unit'"));
+  expect(await idsOf({ ...day, userId: teacher.id, entity: "title" })).toEqual(
+    await storedIds(`${onDay} and user_id = '${teacher.id}' and entity = 'title'`),
+  );
+});
+
+test("the viewer knows every entity that the database audits", async () => {
+  const audited = await world.sql(`
+    select distinct left(tgrelid::regclass::text, -1) as entity from pg_trigger where tgname like 'audit%'`);
+  expect(audited.map(({ entity }) => entity).toSorted()).toEqual(AUDIT_ENTITIES.toSorted());
+});
+
+test("only an admin may read it, and a bad filter is refused", async () => {
+  const statusOf = async (user, query = "") =>
+    (await user.request("GET", `/api/audit?${query}`)).statusCode;
+  expect(await statusOf(world.official)).toBe(403);
+  expect(await statusOf(world.teacher)).toBe(403);
+  for (const query of ["entity=sessions", "from=yesterday", "userId=7", "after=1e30"])
+    expect(await statusOf(world.admin, query)).toBe(400);
+});

@@ -1,0 +1,221 @@
+import { eq, sql } from "drizzle-orm";
+import fc from "fast-check";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import * as tables from "../src/db/schema";
+import { dispatchItem, item, receiptItem } from "./support/items";
+import { openWorld, type World } from "./support/world";
+
+let world: World;
+beforeAll(async () => {
+  world = await openWorld();
+});
+afterAll(() => world.close());
+
+const pick = fc.nat(11);
+const oneOf = (list, index) => list[index % list.length];
+const step = (kind, weight, fields) => ({
+  weight,
+  arbitrary: fc.record({ kind: fc.constant(kind), which: pick, ...fields }),
+});
+const lines = fc.uniqueArray(fc.tuple(fc.nat(3), fc.integer({ min: 1, max: 30 })), {
+  selector: ([title]) => title,
+  minLength: 1,
+});
+const year = fc.constantFrom(0, 0, 0, 1);
+const outcomes = fc.array(fc.tuple(fc.integer({ min: -8, max: 4 }), fc.nat(3)), { minLength: 1 });
+const histories = fc.array(
+  fc.oneof(
+    step("allocate", 4, { year, title: fc.nat(3), quantity: fc.nat(40) }),
+    step("send", 5, { year, lines }),
+    step("supplyDepot", 1, { year, lines }),
+    step("receive", 5, { outcomes }),
+    step("pickup", 1, {}),
+    step("cancel", 1, {}),
+    step("reopen", 2, {}),
+    step("move", 2, { block: pick }),
+  ),
+  { minLength: 15, maxLength: 45, size: "max" },
+);
+
+/** Plays a history on the server in two years of its own, and keeps plain lists of what happened. */
+async function play(history, yearIds, officials) {
+  const titles = [0, 1, 12, 14].map((index) => world.titles[index]);
+  const schools = [];
+  for (const [index, name] of ["A", "B", "C"].entries()) {
+    const official = oneOf(officials, index);
+    schools.push({ ...(await world.addSchool(name, official.unit)), official });
+  }
+  const allocations = new Map();
+  const consignments = [];
+
+  for (const { kind, which, ...given } of history) {
+    const school = oneOf(schools, which);
+    const yearId = yearIds[given.year];
+    const withStatus = (...statuses) =>
+      oneOf(
+        consignments.filter(({ status }) => statuses.includes(status)),
+        which,
+      );
+
+    if (kind === "allocate") {
+      const { quantity } = given;
+      const title = titles[given.title];
+      await world.database.asOperator((tx) =>
+        tx.execute(sql`insert into allocations (year_id, school_id, title_id, quantity)
+          values (${yearId}, ${school.unit.id}, ${title.id}, ${quantity})
+          on conflict (year_id, school_id, title_id) do update set quantity = excluded.quantity`),
+      );
+      allocations.set(yearId + school.id + title.id, { yearId, school, title, quantity });
+    } else if (kind === "send" || kind === "supplyDepot") {
+      const [sender, receiver] =
+        kind === "send" ? [school.official, school] : [world.admin, school.official];
+      const sent = given.lines.map(([title, quantity]) => [titles[title], quantity]);
+      const id = await sender.apply(dispatchItem(receiver.unit, sent, { yearId }));
+      consignments.push({ id, yearId, sender, receiver, sent, status: "dispatched", revision: 1 });
+    } else if (kind === "move") {
+      school.official = oneOf(officials, given.block);
+      await world.database.asOperator((tx) =>
+        tx
+          .update(tables.units)
+          .set({ parentId: school.official.unit.id })
+          .where(eq(tables.units.id, school.unit.id)),
+      );
+    } else if (kind === "receive") {
+      const open = withStatus("dispatched", "in_transit");
+      if (!open) continue;
+      const receipt = open.sent.map(([title, expected], index) => {
+        const [difference, damaged] = oneOf(given.outcomes, index);
+        const accepted = Math.max(0, expected + difference);
+        return [title, accepted, { damaged: Math.min(accepted, damaged) }];
+      });
+      await open.receiver.apply(receiptItem(open.id, receipt, open.revision));
+      Object.assign(open, { status: "received", receipt });
+    } else if (kind === "reopen") {
+      const closed = withStatus("received");
+      if (!closed) continue;
+      const remark = "Counted wrongly at the gate";
+      await world.admin.apply(
+        item("reopen", { shipmentId: closed.id, revision: closed.revision++, remark }),
+      );
+      Object.assign(closed, { status: "in_transit", receipt: undefined });
+    } else {
+      const waiting = withStatus("dispatched");
+      if (!waiting) continue;
+      const official = waiting.receiver.official ?? waiting.receiver;
+      // A depot loses sight of a consignment when its school moves away.
+      if (kind === "cancel" && ![official, world.admin].includes(waiting.sender)) continue;
+      const actor = kind === "cancel" ? waiting.sender : official;
+      await actor.apply(item(kind, { shipmentId: waiting.id }));
+      waiting.status = kind === "cancel" ? "cancelled" : "in_transit";
+    }
+  }
+
+  const facts = [...allocations.values()].map((row) => ({ ...row, allocated: row.quantity }));
+  for (const { yearId, receiver: school, sent, status, receipt } of consignments) {
+    if (status === "cancelled" || !schools.includes(school)) continue;
+    sent.forEach(([title, dispatched], index) => {
+      const [, received, { damaged = 0 } = {}] = receipt?.[index] ?? [];
+      const short = receipt && received < dispatched ? dispatched - received : 0;
+      facts.push({ yearId, school, title, dispatched, received, damaged, short });
+    });
+  }
+  return { schools, facts: facts.filter((fact) => fact.allocated || fact.dispatched) };
+}
+
+const sum = (facts, field) => facts.reduce((total, fact) => total + (fact[field] ?? 0), 0);
+const groups = (facts, keyOf) =>
+  [...new Set(facts.map(keyOf))]
+    .sort((a, b) => (a < b ? -1 : 1))
+    .map((key) => [key, facts.filter((fact) => keyOf(fact) === key)]);
+const sums = (facts, ...fields) =>
+  Object.fromEntries(fields.map((field) => [field, sum(facts, field)]));
+const good = (facts) => sum(facts, "received") - sum(facts, "damaged");
+
+function progress(facts) {
+  const totals = sums(facts, "allocated", "dispatched", "received", "damaged");
+  const owedEach = groups(facts, ({ school, title }) => school.id + title.id).map(([, pair]) => ({
+    owed: Math.max(0, sum(pair, "allocated") - good(pair)),
+  }));
+  return {
+    ...totals,
+    pending: Math.max(0, totals.allocated - totals.received),
+    owed: sum(owedEach, "owed"),
+    percent: totals.allocated && Math.round((1000 * good(facts)) / totals.allocated) / 10,
+  };
+}
+
+function recountDashboard(facts, role) {
+  const unitOf = ({ school }) => (role === "state_admin" ? school.official : school).unit;
+  const share = ({ received, damaged, allocated }) => (received - damaged) / allocated;
+  return {
+    totals: progress(facts),
+    byClass: groups(facts, ({ title }) => title.class).map(([key, part]) => ({
+      class: key,
+      ...progress(part),
+    })),
+    lowest: groups(role === "school_staff" ? [] : facts, (fact) => unitOf(fact).name)
+      .map(([, part]) => ({ unit: unitOf(part[0]), ...progress(part) }))
+      .filter(({ allocated }) => allocated > 0)
+      .sort((a, b) => share(a) - share(b) || b.owed - a.owed),
+  };
+}
+
+function recountReport(facts, groupBy, role) {
+  const figures = (part) => sums(part, "allocated", "received", "short", "damaged");
+  const details = ({ unit, official }) => ({
+    code: unit.code,
+    block: role === "school_staff" ? undefined : official.unit.name,
+  });
+  const keyOf = ({ school, title }) => (groupBy === "school" ? school.unit.name : title[groupBy]);
+  return {
+    rows: groups(facts, keyOf).map(([key, part]) => ({
+      name: String(key),
+      ...(groupBy === "school" && details(part[0].school)),
+      ...figures(part),
+    })),
+    totals: figures(facts),
+    next: null,
+  };
+}
+
+test("after any history, each role's dashboard and reports equal a plain recount", async () => {
+  const officials = [world.official, world.otherOfficial];
+  let nextYear = 2100;
+  const property = fc.asyncProperty(histories, pick, async (history, chosen) => {
+    const years = [nextYear++, nextYear++].map((start) => ({
+      id: `${start}-${String(start + 1).slice(2)}`,
+      startsOn: `${start}-04-01`,
+      endsOn: `${start + 1}-03-31`,
+    }));
+    await world.insert(tables.academicYears, years);
+    const yearIds = years.map(({ id }) => id);
+    const { schools, facts } = await play(history, yearIds, officials);
+    const [blockId, schoolId] = [officials, schools].map((list) => oneOf(list, chosen).unit.id);
+    const within = (unitId) => (fact) =>
+      [undefined, world.warehouse.id, fact.school.official.unit.id, fact.school.unit.id].includes(
+        unitId,
+      );
+
+    for (const user of [world.admin, ...officials, schools[0]]) {
+      const visible = (year) =>
+        facts.filter(({ yearId }) => yearId === year).filter(within(user.unit.id));
+      for (const year of yearIds) {
+        expect(await user.get("/api/dashboard", { year })).toEqual(
+          recountDashboard(visible(year), user.role),
+        );
+      }
+      const [year] = yearIds;
+      for (const filters of [{}, { blockId }, { schoolId }, { blockId, schoolId }]) {
+        const wanted = visible(year)
+          .filter(within(filters.blockId))
+          .filter(within(filters.schoolId));
+        for (const groupBy of ["class", "subject", "school"]) {
+          expect(await user.get("/api/reports", { year, groupBy, ...filters })).toEqual(
+            recountReport(wanted, groupBy, user.role),
+          );
+        }
+      }
+    }
+  });
+  await fc.assert(property, { numRuns: 15, endOnFailure: true });
+}, 300_000);
