@@ -22,9 +22,9 @@ async function idsOf(query, afterEachPage = async () => {}) {
 }
 
 const storedIds = async (condition) =>
-  (await world.sql(`select id::int from audit_events where ${condition} order by at desc, id desc`)).map(
-    ({ id }) => id,
-  );
+  (
+    await world.sql(`select id::int from audit_events where ${condition} order by at desc, id desc`)
+  ).map(({ id }) => id);
 
 test("a status change shows who, before and after, both times, and names for its ids", async () => {
   const { official, teacher, titles } = world;

@@ -3,7 +3,14 @@ import { and, sql, type SQL } from "drizzle-orm";
 
 export type Scope = Omit<ReportQuery, "groupBy">;
 
-export const MEASURES = ["allocated", "dispatched", "received", "damaged", "short", "owed"] as const;
+export const MEASURES = [
+  "allocated",
+  "dispatched",
+  "received",
+  "damaged",
+  "short",
+  "owed",
+] as const;
 export type Measures = Record<(typeof MEASURES)[number], number>;
 
 export const summedMeasures = sql.raw(

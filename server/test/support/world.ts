@@ -77,6 +77,12 @@ export async function openWorld(serverOptions = {}, givenDatabase?) {
         expect(await push(...items)).toEqual(items.map(() => ({ status: "applied" })));
         return items[0].id;
       },
+      /** The body of a GET that must succeed. */
+      async get(path, query = {}) {
+        const response = await request("GET", `${path}?${new URLSearchParams(query)}`);
+        expect(response.statusCode, response.body).toBe(200);
+        return response.json();
+      },
       async pull(query = {}) {
         const response = await request("GET", `/sync/pull?${new URLSearchParams(query)}`);
         expect(response.statusCode, response.body).toBe(200);
