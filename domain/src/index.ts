@@ -1,3 +1,5 @@
+export * from "./admin";
+export * from "./adminFields";
 export * from "./audit";
 export * from "./bundles";
 export * from "./codes";
@@ -6,6 +8,7 @@ export * from "./csv";
 export * from "./discrepancies";
 export * from "./figures";
 export * from "./flow";
+export * from "./imports";
 export * from "./items";
 export * from "./lookups";
 export * from "./model";

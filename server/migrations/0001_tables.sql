@@ -106,6 +106,12 @@ CREATE TABLE "school_figures" (
 	CONSTRAINT "school_figures_school_id_year_id_pk" PRIMARY KEY("school_id","year_id")
 );
 --> statement-breakpoint
+CREATE TABLE "stale_figures" (
+	"year_id" text NOT NULL,
+	"school_id" uuid NOT NULL,
+	"block_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid,
@@ -244,9 +250,6 @@ CREATE TABLE "sessions" (
 	"last_used_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
-ALTER TABLE "allocations" ADD CONSTRAINT "allocations_year_id_academic_years_id_fk" FOREIGN KEY ("year_id") REFERENCES "public"."academic_years"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "allocations" ADD CONSTRAINT "allocations_school_id_units_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "allocations" ADD CONSTRAINT "allocations_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundles" ADD CONSTRAINT "bundles_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundles" ADD CONSTRAINT "bundles_year_id_academic_years_id_fk" FOREIGN KEY ("year_id") REFERENCES "public"."academic_years"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_parent_id_units_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -277,6 +280,7 @@ CREATE INDEX "units_kind_name_index" ON "units" USING btree ("kind","name");--> 
 CREATE INDEX "users_unit_id_index" ON "users" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "block_title_figures_tx_index" ON "block_title_figures" USING btree ("tx");--> statement-breakpoint
 CREATE INDEX "school_figures_block_id_year_id_index" ON "school_figures" USING btree ("block_id","year_id");--> statement-breakpoint
+CREATE INDEX "stale_figures_block_id_index" ON "stale_figures" USING btree ("block_id");--> statement-breakpoint
 CREATE INDEX "audit_events_entity_at_index" ON "audit_events" USING btree ("entity","at");--> statement-breakpoint
 CREATE INDEX "audit_events_user_id_entity_at_index" ON "audit_events" USING btree ("user_id","entity","at");--> statement-breakpoint
 CREATE INDEX "scan_events_shipment_id_tx_index" ON "scan_events" USING btree ("shipment_id","tx");--> statement-breakpoint

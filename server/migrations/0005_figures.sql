@@ -64,13 +64,38 @@ begin
     owed = f.owed + excluded.owed, to_send = f.to_send + excluded.to_send, tx = excluded.tx;
 end $$;
 
+-- An import would hold every block's lock until it commits, and so stop all receipts. It only notes the schools.
 create function restate_after_allocations() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  perform restate_figures(array_agg(year_id), array_agg(school_id))
-  from (select distinct year_id, school_id from new_rows) changed;
+  if current_setting('tracker.figures_later', true) = 'on' then
+    insert into stale_figures (year_id, school_id, block_id)
+    select year_id, school_id, (select parent_id from units where id = school_id)
+    from (select distinct year_id, school_id from new_rows) changed;
+  else
+    perform restate_figures(array_agg(year_id), array_agg(school_id))
+    from (select distinct year_id, school_id from new_rows) changed;
+  end if;
   return null;
 end $$;
+
+-- Recounts the noted schools of one block, and says how many blocks are left.
+create function restate_stale_figures() returns int
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  year_ids text[];
+  school_ids uuid[];
+begin
+  perform pg_advisory_xact_lock(hashtext('stale figures'), 0);
+  with taken as (
+    delete from stale_figures where block_id = (select block_id from stale_figures order by 1 limit 1) returning *
+  )
+  select array_agg(year_id), array_agg(school_id) into year_ids, school_ids from taken;
+  perform restate_figures(year_ids, school_ids);
+  return (select count(*) from (select distinct block_id from stale_figures) blocks);
+end $$;
+
+grant execute on function restate_stale_figures to tracker_state_admin;
 
 create trigger restate_on_insert after insert on allocations referencing new table as new_rows
 for each statement execute function restate_after_allocations();

@@ -10,6 +10,7 @@ import {
   validatorCompiler,
 } from "fastify-type-provider-zod";
 import { z } from "zod";
+import { adminRoutes } from "./admin/routes";
 import type { SignInOptions } from "./auth/options";
 import { auditRoutes } from "./audit/routes";
 import { requireUser } from "./auth/requireUser";
@@ -84,6 +85,7 @@ export async function buildServer({
     await signedIn.register(syncRoutes, { database });
     await signedIn.register(reportRoutes, { database });
     await signedIn.register(auditRoutes, { database });
+    await signedIn.register(adminRoutes, { database });
   });
   await serveWebApp(server, webAppFolder);
   return server;

@@ -2,11 +2,15 @@
 import { Command } from "commander";
 import { OperatorError } from "../failures";
 import { demoCommand } from "./demo";
+import { exportCommand } from "./export";
+import { importCommand } from "./import";
 import { serveCommand } from "./serve";
 
 const program = new Command("textbook-tracker")
   .description("Follows a state's textbooks from warehouse to block depot to school.")
   .addCommand(demoCommand)
+  .addCommand(importCommand)
+  .addCommand(exportCommand)
   .addCommand(serveCommand);
 
 try {

@@ -88,19 +88,14 @@ export const titles = pgTable(
   ],
 );
 
+/** A trigger checks what these refer to once per statement: foreign keys would cost an import three queries a row. */
 export const allocations = pgTable(
   "allocations",
   {
     id: randomId(),
-    yearId: text()
-      .notNull()
-      .references(() => academicYears.id),
-    schoolId: uuid()
-      .notNull()
-      .references(() => units.id),
-    titleId: uuid()
-      .notNull()
-      .references(() => titles.id),
+    yearId: text().notNull(),
+    schoolId: uuid().notNull(),
+    titleId: uuid().notNull(),
     quantity: integer().notNull(),
   },
   (allocation) => [

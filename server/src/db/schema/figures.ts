@@ -1,7 +1,7 @@
 import { customType, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { copies, transactionStamp } from "./columns";
 
-// Both tables are derived, and written only by restate_figures() in the database.
+// These tables are derived, and written only by functions in the database.
 
 const measures = {
   allocated: copies(),
@@ -43,4 +43,11 @@ export const blockTitleFigures = pgTable(
     tx: transactionStamp(),
   },
   (row) => [primaryKey({ columns: [row.blockId, row.yearId, row.titleId] }), index().on(row.tx)],
+);
+
+/** Schools whose imported allocations are not in their figures yet; see restate_stale_figures(). */
+export const staleFigures = pgTable(
+  "stale_figures",
+  { yearId: text().notNull(), schoolId: uuid().notNull(), blockId: uuid().notNull() },
+  (row) => [index().on(row.blockId)],
 );

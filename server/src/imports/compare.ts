@@ -1,0 +1,114 @@
+import {
+  MAX_LISTED_FAULTS,
+  RECORD_KIND_OF_UNIT,
+  type Fault,
+  type RecordKind,
+  type UnitKind,
+} from "@textbook-tracker/domain";
+import { sql, type SQL } from "drizzle-orm";
+import { queryOne, queryRows, type Transaction } from "../db/database";
+import type { FaultList } from "./faults";
+import { codeOfOtherUnit } from "./references";
+import { eachColumn, keysMatch, RECORD_TABLES, tableOfKind, type MappedColumn } from "./tables";
+
+/** Finds the faults that show only beside other rows, or beside what is stored. */
+export async function findClashes(
+  tx: Transaction,
+  kind: RecordKind,
+  columns: readonly MappedColumn[],
+  faults: FaultList,
+): Promise<void> {
+  async function report<Found>(query: SQL, describe: (found: Found) => Fault): Promise<void> {
+    const found = await queryRows<Found & { row: number; count: number }>(
+      tx,
+      sql`select *, count(*) over ()::int from (${query}) found order by "row" limit ${MAX_LISTED_FAULTS}`,
+    );
+    faults.add(
+      found.map((one) => ({ row: one.row, ...describe(one) })),
+      found[0]?.count,
+    );
+  }
+
+  /** Every row after the first with the same `sameness`. */
+  const repeats = (sameness: SQL, among = sql`true`): SQL => sql`
+    select row_number as "row", first from (
+      select row_number, min(row_number) over (partition by ${sameness}) as first from staged where ${among}
+    ) numbered where row_number <> first`;
+
+  const keys = columns.filter(({ isKey }) => isKey);
+  const keyNames = keys.map(({ name }) => name);
+  await report<{ first: number }>(
+    repeats(eachColumn(keys, ({ column, isCode }) => (isCode ? "code_key(code)" : column))),
+    ({ first }) => ({
+      column: keyNames.at(-1),
+      message: `Row ${first} has the same ${keyNames.join(", ")}. Keep one of the two rows.`,
+    }),
+  );
+
+  if (kind === "years")
+    await report<{ first: number }>(repeats(sql`is_current`, sql`is_current`), ({ first }) => ({
+      column: "is_current",
+      message: `Row ${first} is the current year too. Only one can be.`,
+    }));
+
+  const { unitKind } = RECORD_TABLES[kind];
+  if (unitKind)
+    await report<{ code: string; kind: UnitKind }>(
+      sql`select row_number as "row", given.code, stored.kind
+        from staged given join units stored on ${keysMatch(kind)} where stored.kind <> ${unitKind}`,
+      (found) => ({
+        column: "code",
+        text: found.code,
+        message: codeOfOtherUnit(found.kind, RECORD_KIND_OF_UNIT[unitKind]),
+      }),
+    );
+}
+
+/**
+ * Reports group by subject, so "hindi" takes the spelling that the catalogue has, or else the file's commonest.
+ * A form may respell a word that only its own title uses.
+ */
+export async function unifySpellings(tx: Transaction, mayRespell: boolean): Promise<void> {
+  for (const word of [sql`subject`, sql`medium`]) {
+    const likeness = (table: SQL): SQL =>
+      sql`lower(regexp_replace(${table}.${word}, ' +', ' ', 'g'))`;
+    const commonest = (table: SQL, among: SQL): SQL => sql`
+      select ${likeness(table)} as likeness, mode() within group (order by ${word} collate "C") as spelling
+      from ${table} where ${among} group by 1`;
+    await tx.execute(sql`
+      update staged set ${word} = coalesce(stored.spelling, given.spelling)
+      from (${commonest(sql`staged`, sql`true`)}) given left join (
+        ${commonest(sql`titles`, mayRespell ? sql`code_key not in (select code_key(code) from staged)` : sql`true`)}
+      ) stored using (likeness)
+      where given.likeness = ${likeness(sql`staged`)}`);
+  }
+}
+
+export interface Plan {
+  added: number;
+  changed: number;
+}
+
+/** Numbers the staged rows that differ from what is stored into the temporary table `planned`, new ones first. */
+export async function planChanges(
+  tx: Transaction,
+  kind: RecordKind,
+  columns: readonly MappedColumn[],
+): Promise<Plan> {
+  const keys = columns.filter(({ isKey }) => isKey);
+  const others = columns.filter(({ isKey }) => !isKey);
+  // An empty cell clears an optional value, but says nothing about whether a record is active.
+  const wanted = ({ column }: MappedColumn): string =>
+    column === "active" ? "coalesce(given.active, stored.active, true)" : `given.${column}`;
+
+  await tx.execute(sql`
+    create temporary table planned on commit drop as
+    select row_number() over (order by stored.id is not null, ${eachColumn(keys, wanted)})::int as position,
+      stored.id is null as is_new, ${eachColumn(columns, (column) => `${wanted(column)} as ${column.column}`)}
+    from staged given left join ${tableOfKind(kind)} stored on ${keysMatch(kind)}
+    where stored.id is null or ${eachColumn(others, (column) => `${wanted(column)} is distinct from stored.${column.column}`, " or ")}`);
+  return queryOne<Plan>(
+    tx,
+    sql`select count(*) filter (where is_new)::int as added, count(*) filter (where not is_new)::int as changed from planned`,
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  readCell,
+  readRow,
+  referredKind,
+  type CellReading,
+  type Fault,
+} from "@textbook-tracker/domain";
+import { sql } from "drizzle-orm";
+import type { Transaction } from "../db/database";
+import type { FaultList } from "./faults";
+import { References } from "./references";
+import { eachColumn, type MappedColumn } from "./tables";
+
+/** A row's cells, in the order of the columns being loaded. */
+export interface GivenRow {
+  row: number;
+  cells: string[];
+}
+
+// Years, codes and quantities repeat all through a large file.
+const MAX_REMEMBERED_CELLS = 100_000;
+
+function remembering(column: MappedColumn): (text: string) => CellReading {
+  const readings = new Map<string, CellReading>();
+  return (text) => {
+    let reading = readings.get(text);
+    if (!reading) {
+      reading = readCell(column, text);
+      if (readings.size < MAX_REMEMBERED_CELLS) readings.set(text, reading);
+    }
+    return reading;
+  };
+}
+
+/** Reads rows into the temporary table `staged`, which has the stored columns. Rows with faults are left out. */
+export async function stageRows(
+  tx: Transaction,
+  columns: readonly MappedColumn[],
+  batches: AsyncIterable<GivenRow[]> | Iterable<GivenRow[]>,
+  faults: FaultList,
+): Promise<number> {
+  await tx.execute(sql`create temporary table staged (
+    row_number int, ${eachColumn(columns, ({ column, type }) => `${column} ${type}`)}) on commit drop`);
+  const readers = columns.map(remembering);
+  const referring = columns.flatMap((column) =>
+    column.refersTo ? { column, references: new References(column) } : [],
+  );
+  let stagedCount = 0;
+
+  for await (const batch of batches) {
+    const rows = batch.map(({ row, cells }) => {
+      const { values, faults: found } = readRow(
+        columns,
+        (_, i) => readers[i]?.(cells[i] ?? "") ?? { value: null },
+      );
+      return { row, cells, values, found };
+    });
+    for (const { column, references } of referring) {
+      const codes = rows.map(({ values }) => values[column.name]);
+      await references.learn(
+        tx,
+        codes.filter((code) => typeof code === "string"),
+      );
+      for (const { values, found } of rows) {
+        const code = values[column.name];
+        const wanted = referredKind(column, values);
+        if (typeof code !== "string" || !wanted) continue;
+        const referent = references.find(code, wanted);
+        if ("id" in referent) values[column.name] = referent.id;
+        else found.push({ column: column.name, message: referent.message });
+      }
+    }
+
+    faults.add(
+      rows.flatMap(({ row, cells, found }) =>
+        found.map((fault): Fault => ({
+          ...fault,
+          row,
+          text: cells[columns.findIndex(({ name }) => name === fault.column)],
+        })),
+      ),
+    );
+    const sound = rows.filter(({ found }) => found.length === 0);
+    const arrays = columns.map(
+      ({ name }) =>
+        sql`${sql.param(sound.map(({ values }) => values[name]?.toString() ?? null))}::text[]`,
+    );
+    await tx.execute(sql`
+      insert into staged select row_number, ${eachColumn(columns, ({ column, type }) => `${column}::${type}`)}
+      from unnest(${sql.param(sound.map(({ row }) => row))}::int[], ${sql.join(arrays, sql`, `)})
+        as given (row_number, ${eachColumn(columns, ({ column }) => column)})`);
+    stagedCount += sound.length;
+  }
+  await tx.execute(sql`analyze staged`);
+  return stagedCount;
+}

@@ -1,0 +1,213 @@
+import {
+  importEventSchema,
+  MAX_IMPORT_MEGABYTES,
+  recordPageSchema,
+} from "@textbook-tracker/domain";
+import { sql } from "drizzle-orm";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import * as tables from "../src/db/schema";
+import { openWorld, YEAR, type World } from "./support/world";
+
+let world: World;
+beforeAll(async () => void (world = await openWorld()));
+afterAll(() => world.close());
+
+const add = (kind, values) => world.admin.request("POST", `/api/admin/records/${kind}`, { values });
+const change = (kind, values, storedKey?) =>
+  world.admin.request("PUT", `/api/admin/records/${kind}`, { values, storedKey });
+const list = async (kind, query = {}) =>
+  recordPageSchema.parse(
+    (
+      await world.admin.request("GET", `/api/admin/records/${kind}?${new URLSearchParams(query)}`)
+    ).json(),
+  );
+const upload = (kind, text, query = "", headers = {}) =>
+  world.admin.request("POST", `/api/admin/imports/${kind}?fileName=a.csv${query}`, text, {
+    "content-type": "text/plain",
+    ...headers,
+  });
+const saved = async (answer) => expect((await answer).statusCode, (await answer).body).toBe(204);
+const refused = async (answer, causes) =>
+  expect((await answer).json().faults).toEqual(
+    Object.entries(causes).map(([column, cause]) => ({
+      column,
+      message: expect.stringMatching(cause),
+    })),
+  );
+const formOf = ({ subject, displayName, role, unit }) => ({
+  subject,
+  name: displayName,
+  role,
+  unit_code: unit.code,
+});
+
+test("only a state admin reaches the admin routes", async () => {
+  for (const user of [world.official, world.teacher])
+    for (const [method, path] of [
+      ["GET", "records"],
+      ["POST", "records"],
+      ["PUT", "records"],
+      ["POST", "imports"],
+      ["GET", "exports"],
+    ])
+      expect((await user.request(method, `/api/admin/${path}/schools`)).statusCode).toBe(403);
+});
+
+test("a school is added, found, corrected and moved, in the admin's name", async () => {
+  const school = { code: "0901", name: "100% Forest School", block_code: world.depot.code };
+  await saved(add("schools", school));
+  await refused(add("schools", { ...school, code: "901", name: "Other" }), {
+    code: /already in use/,
+  });
+  await refused(change("schools", { ...school, code: world.depot.code }, "0901"), {
+    code: /already in use/,
+  });
+  await saved(
+    change("schools", { ...school, code: "0902", block_code: world.otherDepot.code }, "0901"),
+  );
+  expect((await change("schools", school)).statusCode).toBe(404);
+  const { records } = await list("schools", { search: "forest %" });
+  expect(records).toMatchObject([
+    { values: { code: "0902", active: "true" }, names: { block_code: "South Depot" } },
+  ]);
+  expect(
+    await world.sql(
+      `select distinct user_id from audit_events where entity_id = '${records[0].id}'`,
+    ),
+  ).toEqual([{ user_id: world.admin.id }]);
+});
+
+test("each fault of a form is given with its field", () =>
+  refused(add("titles", { code: "X", class: "13", medium: "Hindi", isbn: "123" }), {
+    class: /1 to 12/,
+    subject: /Fill/,
+    isbn: /ISBN/,
+  }));
+
+test("a form takes the catalogue's spelling, but may respell a word that is its own", async () => {
+  const title = { code: "U1", class: "1", subject: "urdu", medium: "hindi" };
+  await saved(add("titles", title));
+  await saved(change("titles", { ...title, subject: "Urdu" }));
+  expect((await list("titles", { search: "urdu" })).records).toMatchObject([
+    { values: { subject: "Urdu", medium: "Hindi" } },
+  ]);
+});
+
+test("allocations are paged by year and school, and reach the figures at once", async () => {
+  await world.allocate(
+    world.teacher.unit,
+    world.titles.map((title) => [title, 1]),
+  );
+  const allocation = {
+    year: YEAR,
+    school_code: world.otherTeacher.unit.code,
+    title_code: "t1",
+    quantity: "7",
+  };
+  await saved(add("allocations", allocation));
+  await refused(add("allocations", allocation), { title_code: /already has/ });
+  await saved(change("allocations", { ...allocation, quantity: "9" }));
+  expect(await world.sql("select sum(allocated)::int from school_figures")).toEqual([{ sum: 69 }]);
+
+  const first = await list("allocations");
+  const second = await list("allocations", { offset: first.nextOffset });
+  expect(new Set([...first.records, ...second.records].map(({ id }) => id)).size).toBe(61);
+  expect(second.nextOffset).toBeNull();
+  expect((await list("allocations", { search: "lake" })).records).toMatchObject([
+    { names: { title_code: "Class 1 · Maths · Hindi" } },
+  ]);
+  expect((await list("allocations", { year: "2025-26" })).records).toEqual([]);
+});
+
+test("a deactivation takes effect on the next request", async () => {
+  const teacher = await world.addSchool();
+  await saved(change("users", { ...formOf(teacher), active: "false" }));
+  expect((await teacher.request("GET", "/sync/pull")).statusCode).toBe(401);
+});
+
+test("exactly one year is current, also when two are made so at once", async () => {
+  const year = (start, is_current) => ({
+    id: `${start}-${start - 1999}`,
+    starts_on: `${start}-04-01`,
+    ends_on: `${start + 1}-03-31`,
+    is_current,
+  });
+  const current = async () =>
+    (await list("years")).records.filter(({ values }) => values.is_current === "true");
+  await refused(change("years", year(2026, "false")), { is_current: /Exactly one/ });
+  await Promise.all([2027, 2028, 2029].map((start) => saved(add("years", year(start, "true")))));
+  expect(await current()).toHaveLength(1);
+  await saved(change("years", year(2026, "true")));
+  expect(await current()).toMatchObject([{ id: YEAR }]);
+});
+
+test("the database itself holds the directory's rules", async () => {
+  const { warehouse, depot, teacher, titles, insert } = world;
+  const broken = (work, cause) =>
+    expect(work).rejects.toMatchObject({ cause: { message: expect.stringMatching(cause) } });
+  const allocation = {
+    yearId: YEAR,
+    schoolId: world.neighbourTeacher.unit.id,
+    titleId: titles[0].id,
+    quantity: 1,
+  };
+  await broken(world.addUnit("school", "A", warehouse), /belong to a block/);
+  await broken(world.addUnit("block_depot", "A", depot), /by a warehouse/);
+  await broken(world.addUnit("state_warehouse", "A", warehouse), /no other unit/);
+  await broken(
+    world.database.asOperator((tx) =>
+      tx.execute(sql`update users set role = 'state_admin' where id = ${teacher.id}`),
+    ),
+    /works at a warehouse/,
+  );
+  await broken(insert(tables.allocations, { ...allocation, schoolId: depot.id }), /to a school/);
+  await broken(insert(tables.allocations, { ...allocation, titleId: depot.id }), /no such title/);
+  await broken(
+    insert(tables.allocations, { ...allocation, yearId: "1990-91" }),
+    /no such academic year/,
+  );
+});
+
+test("an upload is answered with its progress and outcome, and the export has it", async () => {
+  const events = async (query) =>
+    (await upload("warehouses", "code,name\nW9,पूर्व", query)).body
+      .trim()
+      .split("\n")
+      .map((line) => importEventSchema.parse(JSON.parse(line)));
+  expect((await events("&dryRun=true")).at(-1).outcome).toMatchObject({
+    status: "checked",
+    added: 1,
+  });
+  expect((await events("")).slice(-2)).toMatchObject([
+    { progress: { step: "saving", done: 1, total: 1 } },
+    { outcome: { status: "loaded", added: 1 } },
+  ]);
+  expect((await world.admin.request("GET", "/api/admin/exports/warehouses")).body).toContain(
+    "W9,पूर्व,true",
+  );
+  const tooLarge = await upload("schools", "x", "", {
+    "content-length": String(MAX_IMPORT_MEGABYTES * 2 ** 20 + 1),
+  });
+  expect([tooLarge.statusCode, tooLarge.json().message]).toEqual([
+    413,
+    expect.stringMatching(/limit of 250 MB/),
+  ]);
+});
+
+test("the last active admin stays, also when two remove each other at once", async () => {
+  const admin = formOf(world.admin);
+  await refused(change("users", { ...admin, active: "false" }), { active: /last active/ });
+  await refused(
+    change("users", { ...admin, role: "block_official", unit_code: world.depot.code }),
+    { role: /last active/ },
+  );
+
+  const second = await world.addUser(world.warehouse);
+  await Promise.all([
+    change("users", { ...formOf(second), active: "false" }),
+    second.request("PUT", "/api/admin/records/users", { values: { ...admin, active: "false" } }),
+  ]);
+  expect(await world.sql("select from users where role = 'state_admin' and active")).toHaveLength(
+    1,
+  );
+});

@@ -1,0 +1,296 @@
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { MAX_IMPORT_ROWS, RECORD_KINDS } from "@textbook-tracker/domain";
+import { zipSync } from "fflate";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import writeWorkbook from "write-excel-file/node";
+import { exportRecords } from "../src/imports/exportRecords";
+import { importFile } from "../src/imports/importFile";
+import { buildServer } from "../src/server";
+import { openTestDatabase } from "./support/database";
+import { SAMPLE_FILES } from "./support/sampleFiles";
+
+const folder = mkdtempSync(join(tmpdir(), "imports-"));
+let database;
+
+function load(kind, content, { name = "file.csv", ...options }: Record<string, unknown> = {}) {
+  const path = join(folder, String(name));
+  writeFileSync(path, content);
+  return importFile(database, { kind, path, ...options });
+}
+const loadWorkbook = async (kind, sheets) =>
+  load(kind, await writeWorkbook(sheets, { dateFormat: "dd/mm/yyyy" }).toBuffer(), {
+    name: "file.XLSX",
+  });
+async function exported(kind) {
+  let text = "";
+  await database.asOperator((tx) => exportRecords(tx, kind, (piece) => (text += piece)));
+  return text;
+}
+const number = async (query) =>
+  Number(Object.values((await database.driver.asOwner((run) => run(query)))[0])[0]);
+const auditCount = () => number("select count(*) from audit_events");
+const counts = (added, changed, unchanged) => ({ added, changed, unchanged });
+const fault = (row, column, cause) =>
+  expect.objectContaining({
+    ...(row && { row }),
+    ...(column && { column }),
+    message: expect.stringMatching(cause),
+  });
+
+beforeAll(async () => {
+  database = await openTestDatabase();
+  expect(await exported("schools")).toBe("\uFEFFcode,name,block_code,active\r\n");
+  for (const kind of RECORD_KINDS)
+    expect(await load(kind, SAMPLE_FILES[kind])).toMatchObject({ status: "loaded" });
+});
+afterAll(async () => {
+  await database.close();
+  rmSync(folder, { recursive: true });
+});
+
+test.each(RECORD_KINDS)(
+  "%s export as they were loaded, and load again as no change",
+  async (kind) => {
+    const text = await exported(kind);
+    expect(text).toBe(`\uFEFF${SAMPLE_FILES[kind].replaceAll("\n", "\r\n")}`);
+    const before = await auditCount();
+    expect(await load(kind, text)).toMatchObject({ status: "loaded", added: 0, changed: 0 });
+    expect(await auditCount()).toBe(before);
+  },
+);
+
+test("the export's guard against formulas is not stored", async () => {
+  expect(await number("select count(*) from units where name = '=SUM(A1)'")).toBe(1);
+});
+
+test("F1: an ISBN that a spreadsheet rounded is a row error that says so", async () => {
+  const { faults } = await load(
+    "titles",
+    "code,class,subject,medium,isbn\nT9,1,Art,Hindi,9.78817E+12",
+  );
+  expect(faults).toEqual([
+    {
+      ...{ row: 2, column: "isbn", text: "9.78817E+12" },
+      message: expect.stringMatching(/spreadsheet has rounded/),
+    },
+  ]);
+});
+
+test("F2: a code without its leading zero is the same school, and its code stays", async () => {
+  expect(
+    await load("schools", "code,name,block_code\n5010506003,River Primary,50105"),
+  ).toMatchObject(counts(0, 1, 0));
+  expect(await exported("schools")).toContain("\n05010506003,River Primary,050105,true");
+});
+
+test.each([
+  [
+    "semicolons and Windows line ends",
+    "year;school_code;title_code;quantity\r\n2026-27;05010506003;T1;1,200\r\n",
+  ],
+  [
+    "tabs and mixed line ends",
+    "year\tschool_code\ttitle_code\tquantity\r\r\n2026-27\t05010506003\tt1\t1200.0\n",
+  ],
+  [
+    "a title, another order and empty rows",
+    'Allocations, final\n\n Quantity ,Title Code,SCHOOL-CODE,Year,\n,,,,\n "1,200" , T1 ,5010506003,2026-2027,\n\n',
+  ],
+  [
+    "a repeated header",
+    "year,school_code,title_code,quantity\nyear,school_code,title_code,quantity\n2026-27,05010506003,T1,1200",
+  ],
+])("a file with %s reads as the clean one", async (_, text) => {
+  expect(await load("allocations", text)).toMatchObject(counts(0, 0, 1));
+});
+
+test("a workbook's numbers, dates and ticks read as the clean file, from the sheet that has the header", async () => {
+  const year = [
+    ["Years"],
+    [],
+    ["id", "starts_on", "ends_on", "is_current"],
+    ["2026-27", new Date("2026-04-01"), new Date("2027-03-31"), true],
+  ];
+  const title = [
+    ["code", "class", "subject", "medium", "isbn"],
+    ["T1", 5, "maths", "HINDI", 9780306406157],
+  ];
+  const sheets = [
+    { sheet: "Years", data: year },
+    { sheet: "Titles", data: title },
+  ];
+  expect(await loadWorkbook("years", sheets)).toMatchObject(counts(0, 0, 1));
+  expect(await loadWorkbook("titles", sheets)).toMatchObject(counts(0, 0, 1));
+  expect(
+    (await loadWorkbook("titles", [...sheets, { sheet: "Copy", data: title }])).faults,
+  ).toEqual([fault(0, "", /“Titles” and “Copy”/)]);
+  const mangled = [[], [], year[2], [new Date("2006-07-01"), ...year[3].slice(1)]];
+  expect((await loadWorkbook("years", [{ data: mangled }])).faults).toEqual([
+    fault(4, "id", /into a date/),
+  ]);
+});
+
+test("an absent optional column is left alone, an empty cell clears, and unknown columns are named", async () => {
+  expect(
+    await load("titles", "code,class,subject,medium,pages,active,ISBN no\nT3,12,Maths,English,,,x"),
+  ).toMatchObject({ ...counts(0, 1, 0), ignoredColumns: ["ISBN no"] });
+  expect(await exported("titles")).toContain("T3,12,Maths,English,9780131103627,,,false");
+});
+
+test("a new subject takes the file's commonest spelling", async () => {
+  await load("titles", "code,class,subject,medium\nE1,1,evs,hindi\nE2,2,EVS,Hindi\nE3,3,EVS,Hindi");
+  expect(await exported("titles")).toContain("E1,1,EVS,Hindi");
+});
+
+test.each([
+  [
+    "schools",
+    "code,name,block_code\n0077,A,050105\n77,B,050105",
+    fault(3, "code", /Row 2 has the same code/),
+  ],
+  [
+    "schools",
+    "code,name,block_code\n050106,A,050105",
+    fault(2, "code", /code of a block, not of a school/),
+  ],
+  [
+    "schools",
+    "code,name,block_code\n77,A,WH1",
+    fault(2, "block_code", /code of a warehouse, not of a block/),
+  ],
+  ["schools", "code,name\n77,A", fault(0, "", /no column block_code/)],
+  ["schools", "", fault(0, "", /No header/)],
+  ["warehouses", "code,name,Name\nW,A,B", fault(1, "name", /Two columns/)],
+  ["warehouses", "code,name\nW,Store, East", fault(2, "", /past the header/)],
+  ["warehouses", 'code,name\nV,A\nW,"Store\nX,B', fault(3, "", /quotation mark/)],
+  ["warehouses", Buffer.from("code,name\nW,Café", "latin1"), fault(2, "name", /not UTF-8/)],
+  [
+    "users",
+    "subject,name,role,unit_code\nx,X,school_staff,050105",
+    fault(2, "unit_code", /not of a school/),
+  ],
+  [
+    "users",
+    "subject,name,role,unit_code,active\nx,X,block_official,050105,\nadmin,A,state_admin,WH1,no",
+    fault(3, "active", /last active state admin/),
+  ],
+  [
+    "years",
+    "id,starts_on,ends_on,is_current\n2026-27,2026-04-01,2027-03-31,no",
+    fault(2, "is_current", /Exactly one/),
+  ],
+  [
+    "years",
+    "id,starts_on,ends_on,is_current\n2030-31,2030-04-01,2031-03-31,y\n2031-32,2031-04-01,2032-03-31,y",
+    fault(3, "is_current", /Row 2/),
+  ],
+  [
+    "years",
+    "id,starts_on,ends_on,is_current\n2030-31,2030-04-01,2030-03-31,n",
+    fault(2, "ends_on", /end after/),
+  ],
+])(
+  "a bad file of %s is refused by name, in a dry run too (%#)",
+  async (kind, content, expected) => {
+    const before = await auditCount();
+    for (const dryRun of [true, false])
+      expect((await load(kind, content, { dryRun })).faults).toEqual([expected]);
+    expect(await auditCount()).toBe(before);
+  },
+);
+
+test("a dry run counts, and writes nothing", async () => {
+  const before = [await auditCount(), await exported("users")];
+  const text = `${SAMPLE_FILES.users.replace("River Teacher", "Head")}new,New,school_staff,5010506004,`;
+  expect(await load("users", text, { dryRun: true })).toMatchObject({
+    status: "checked",
+    ...counts(1, 1, 2),
+  });
+  expect([await auditCount(), await exported("users")]).toEqual(before);
+});
+
+test("the first hundred errors are listed, and all are counted", async () => {
+  const { faults, faultCount } = await load("warehouses", `code,name\n${"W,A\nV,\n".repeat(150)}`);
+  expect(faultCount).toBe(299);
+  expect(faults.map(({ row }) => row)).toEqual(Array.from({ length: 100 }, (_, i) => i + 3));
+});
+
+test("files past the limits, and what is no workbook, are refused", async () => {
+  const cause = async (...file) => (await load("warehouses", ...file)).faults[0].message;
+  expect(await cause(`code,name\n${"W,A\n".repeat(MAX_IMPORT_ROWS + 1)}`)).toMatch(
+    /limit of 3 million rows/,
+  );
+  const bomb = Buffer.from(
+    zipSync({ "xl/worksheets/sheet1.xml": new Uint8Array(130 * 2 ** 20) }, { level: 1 }),
+  );
+  expect(await cause(bomb, { name: "a.xlsx" })).toMatch(/unpacks to more than/);
+  const STATED_SIZE_AT = 22;
+  bomb.writeUInt32LE(1000, STATED_SIZE_AT);
+  expect(await cause(bomb, { name: "a.xlsx" })).toMatch(/unpacks to more than/);
+  for (const content of [
+    "",
+    "code,name\nW,A",
+    bomb.subarray(0, 500),
+    zipSync({ a: new Uint8Array(1) }),
+  ])
+    expect(await cause(content, { name: "a.xlsx" })).toMatch(/not an XLSX workbook/);
+});
+
+test("F4: three bad rows write nothing; then all load, nothing changes, and one change is one audit row", async () => {
+  const range = (length) => Array.from({ length }, (_, i) => i + 1);
+  await load(
+    "schools",
+    ["code,name,block_code", ...range(200).map((i) => `S${i},School,${50105 + (i % 2)}`)].join(
+      "\n",
+    ),
+  );
+  await load(
+    "titles",
+    ["code,class,subject,medium", ...range(30).map((i) => `B${i},1,Art,Hindi`)].join("\n"),
+  );
+  const rows = [
+    "year,school_code,title_code,quantity",
+    ...range(200).flatMap((s) => range(30).map((t) => `2025-26,S${s},B${t},10`)),
+  ];
+  const allocated = () =>
+    number("select coalesce(sum(allocated), 0) from block_title_figures where year_id = '2025-26'");
+  const before = await auditCount();
+
+  const bad = rows.with(1, "2025-26,S0,B1,10").with(5000, "2025-26,S1,B1,ten").with(6000, rows[2]);
+  expect((await load("allocations", bad.join("\n"))).faults).toEqual([
+    fault(2, "school_code", /no such school/),
+    fault(5001, "quantity", /whole number/),
+    fault(6001, "title_code", /Row 3/),
+  ]);
+  expect([await auditCount(), await allocated()]).toEqual([before, 0]);
+
+  const steps = new Set();
+  expect(
+    await load("allocations", rows.join("\n"), { onProgress: ({ step }) => steps.add(step) }),
+  ).toMatchObject(counts(6000, 0, 0));
+  expect([...steps]).toEqual(["reading", "comparing", "saving", "totalling"]);
+  expect(await load("allocations", rows.join("\n"))).toMatchObject(counts(0, 0, 6000));
+  expect([await auditCount(), await allocated()]).toEqual([before + 6000, 60_000]);
+
+  expect(await load("allocations", rows.with(9, "2025-26,S1,B9,11").join("\n"))).toMatchObject(
+    counts(0, 1, 5999),
+  );
+  expect([await auditCount(), await allocated()]).toEqual([before + 6001, 60_001]);
+});
+
+test("a server finishes the figures of an import that was stopped after it committed", async () => {
+  const allocated = () =>
+    number("select sum(allocated) from school_figures where year_id = '2026-27'");
+  await database.driver.asOwner((run) =>
+    run(
+      "set local tracker.figures_later = on; update allocations set quantity = 1 where year_id = '2026-27'",
+    ),
+  );
+  expect(await allocated()).toBe(1240);
+  const server = await buildServer({ database });
+  await server.ready();
+  await server.close();
+  expect(await allocated()).toBe(3);
+});
