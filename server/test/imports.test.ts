@@ -20,9 +20,13 @@ function load(kind, content, { name = "file.csv", ...options }: Record<string, u
   return importFile(database, { kind, path, ...options });
 }
 const loadWorkbook = async (kind, sheets) =>
-  load(kind, await writeWorkbook(sheets, { dateFormat: "dd/mm/yyyy" }).toBuffer(), {
-    name: "file.XLSX",
-  });
+  load(
+    kind,
+    await writeWorkbook(sheets.map((sheet) => ({ ...sheet, dateFormat: "dd/mm/yyyy" }))).toBuffer(),
+    {
+      name: "file.XLSX",
+    },
+  );
 async function exported(kind) {
   let text = "";
   await database.asOperator((tx) => exportRecords(tx, kind, (piece) => (text += piece)));
