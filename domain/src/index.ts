@@ -1,3 +1,4 @@
+export * from "./activation";
 export * from "./admin";
 export * from "./adminFields";
 export * from "./audit";

@@ -244,10 +244,44 @@ CREATE TABLE "status_events" (
 	"client_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "activation_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passwords" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"hash" text NOT NULL,
+	"set_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"last_used_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_guesses" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_keys" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"cookie_key" text NOT NULL,
+	"signing_key" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_steps" (
+	"model" text NOT NULL,
+	"id_hash" text NOT NULL,
+	"payload" text NOT NULL,
+	"grant_id" text,
+	"consumed" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sign_in_steps_model_id_hash_pk" PRIMARY KEY("model","id_hash")
 );
 --> statement-breakpoint
 ALTER TABLE "bundles" ADD CONSTRAINT "bundles_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -273,6 +307,8 @@ ALTER TABLE "shipments" ADD CONSTRAINT "shipments_replaces_id_shipments_id_fk" F
 ALTER TABLE "shipments" ADD CONSTRAINT "shipments_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_shipment_id_shipments_id_fk" FOREIGN KEY ("shipment_id") REFERENCES "public"."shipments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_user_users_id_fk" FOREIGN KEY ("by_user") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activation_codes" ADD CONSTRAINT "activation_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passwords" ADD CONSTRAINT "passwords_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "bundles_tx_label_code_index" ON "bundles" USING btree ("tx","label_code");--> statement-breakpoint
 CREATE INDEX "units_parent_id_index" ON "units" USING btree ("parent_id");--> statement-breakpoint
@@ -293,4 +329,5 @@ CREATE INDEX "shipments_from_unit_id_tx_index" ON "shipments" USING btree ("from
 CREATE INDEX "shipments_to_unit_id_status_index" ON "shipments" USING btree ("to_unit_id","status");--> statement-breakpoint
 CREATE INDEX "shipments_to_moved_schools" ON "shipments" USING btree ("from_unit_id") WHERE school_id is not null and from_unit_id <> block_id;--> statement-breakpoint
 CREATE INDEX "status_events_shipment_id_index" ON "status_events" USING btree ("shipment_id");--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_steps_grant_id_index" ON "sign_in_steps" USING btree ("grant_id");

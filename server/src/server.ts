@@ -11,9 +11,11 @@ import {
 } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { adminRoutes } from "./admin/routes";
+import { activationRoutes } from "./auth/activationRoutes";
 import type { SignInOptions } from "./auth/options";
 import { auditRoutes } from "./audit/routes";
 import { requireUser } from "./auth/requireUser";
+import { signInRoutes } from "./auth/routes";
 import type { Database } from "./db/database";
 import { answerWithProblem } from "./http/problems";
 import { serveWebApp } from "./http/webApp";
@@ -32,6 +34,7 @@ export interface ServerOptions {
 export async function buildServer({
   database,
   webAppFolder,
+  signIn = {},
   logger,
 }: ServerOptions): Promise<FastifyInstance> {
   // Request lines would put addresses and sign-in codes in the log.
@@ -80,8 +83,10 @@ export async function buildServer({
     },
   );
 
+  await server.register(signInRoutes, { database, signIn });
   await server.register(async (signedIn) => {
     requireUser(signedIn, database);
+    await signedIn.register(activationRoutes, { database, signIn });
     await signedIn.register(syncRoutes, { database });
     await signedIn.register(reportRoutes, { database });
     await signedIn.register(auditRoutes, { database });

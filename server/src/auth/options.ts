@@ -19,7 +19,7 @@ export interface SignInOptions {
   /** Turns our own sign-in page off. */
   outsideProvider?: OutsideProviderSettings;
   /** For the demo and tests only: a button each on the sign-in page, which asks for no password. */
-  oneTapAccounts?: () => OneTapAccount[];
-  /** For the demo only: also answers at this machine's network addresses, and returns to Expo Go. */
+  oneTapAccounts?: () => OneTapAccount[] | Promise<OneTapAccount[]>;
+  /** For the demo only: a sign-in may also return to Expo Go, running a project on this machine. */
   localNetwork?: boolean;
 }

@@ -4,8 +4,9 @@ import { and, eq, lt, sql } from "drizzle-orm";
 import { queryRows, type Database, type Transaction } from "../db/database";
 import { sessions } from "../db/schema";
 
-const hashOf = (token: string): string => createHash("sha256").update(token).digest("base64url");
-const expiredBefore = sql`now() - make_interval(hours => ${SESSION_HOURS})`;
+export const hashOf = (token: string): string =>
+  createHash("sha256").update(token).digest("base64url");
+export const expiredBefore = sql`now() - make_interval(hours => ${SESSION_HOURS})`;
 
 const activeUsers = sql`
   select u.id, u.display_name as "displayName", u.role,

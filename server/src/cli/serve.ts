@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { signInSettings } from "../auth/settings";
 import { WEB_APP_FOLDER } from "../paths";
 import { buildServer } from "../server";
 import { dataOption, withDatabase, type DataOptions } from "./dataOption";
@@ -14,6 +15,7 @@ export const serveCommand = new Command("serve")
       const server = await buildServer({
         database,
         webAppFolder: WEB_APP_FOLDER,
+        signIn: signInSettings(),
         logger: { level: "warn" },
       });
       await listenUntilStopped(server, options, (address) =>

@@ -1,4 +1,14 @@
-import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { JsonWebKey } from "node:crypto";
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 import { users } from "./directory";
 
@@ -13,3 +23,48 @@ export const sessions = pgTable(
   },
   (session) => [index().on(session.userId)],
 );
+
+export const passwords = pgTable("passwords", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  hash: text().notNull(),
+  setAt: instant().notNull().defaultNow(),
+});
+
+export const activationCodes = pgTable("activation_codes", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  codeHash: text().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** Guesses at one subject's password or code. The key is a hash, as people mistype passwords into that field. */
+export const signInGuesses = pgTable("sign_in_guesses", {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** Sign-ins under way on our own page, so that any server process can take the next step. */
+export const signInSteps = pgTable(
+  "sign_in_steps",
+  {
+    model: text().notNull(),
+    idHash: text().notNull(),
+    /** JSON as text: jsonb would refuse some characters that a request can carry. */
+    payload: text().notNull(),
+    grantId: text(),
+    consumed: boolean().notNull().default(false),
+    expiresAt: instant().notNull(),
+  },
+  (step) => [primaryKey({ columns: [step.model, step.idHash] }), index().on(step.grantId)],
+);
+
+/** One row, made by the first server process to start. */
+export const signInKeys = pgTable("sign_in_keys", {
+  id: integer().primaryKey(),
+  cookieKey: text().notNull(),
+  signingKey: jsonb().$type<JsonWebKey>().notNull(),
+});

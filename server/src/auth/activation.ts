@@ -1,0 +1,106 @@
+import { randomInt } from "node:crypto";
+import {
+  ACTIVATION_CODE_DAYS,
+  type ActivationCode,
+  type ActivationCodes,
+} from "@textbook-tracker/domain";
+import { and, eq, gt, sql } from "drizzle-orm";
+import { queryRows, tableOf, type Database, type Transaction } from "../db/database";
+import { activationCodes, passwords, sessions } from "../db/schema";
+import { hashPassword } from "./passwords";
+import { findActiveUser, hashOf } from "./sessions";
+import { countGuess, forgetGuesses } from "./throttle";
+
+// No 0, 1, I, L, O or U, which are misread. Twelve of these are 58 random bits, so a fast hash will do.
+const ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ";
+
+const randomGroup = (): string =>
+  Array.from({ length: 4 }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join("");
+const newCode = (): string => Array.from({ length: 3 }, randomGroup).join("-");
+
+const hashOfCode = (userId: string, code: string): string =>
+  hashOf(userId + code.replace(/[\s\p{Pd}]/gu, "").toUpperCase());
+
+/** Gives the codes that were stored, by user. Without `replaceLive`, a live code stays. */
+async function issueCodes(
+  tx: Transaction,
+  userIds: string[],
+  replaceLive: boolean,
+): Promise<Map<string, ActivationCode>> {
+  const expiresAt = new Date(Date.now() + ACTIVATION_CODE_DAYS * 86_400_000).toISOString();
+  const drafts = userIds.map((id) => ({ id, code: newCode() }));
+  const hashes = drafts.map(({ id, code }) => ({ id, hash: hashOfCode(id, code) }));
+  const stored = await queryRows<{ id: string }>(
+    tx,
+    sql`insert into activation_codes (user_id, code_hash, expires_at)
+      select id, hash, ${expiresAt}::timestamptz from ${tableOf(hashes, "id uuid, hash text")} order by id
+      on conflict (user_id) do update set code_hash = excluded.code_hash, expires_at = excluded.expires_at
+      where ${replaceLive} or activation_codes.expires_at <= now()
+      returning user_id as id`,
+  );
+  const storedIds = new Set(stored.map(({ id }) => id));
+  return new Map(
+    drafts.filter(({ id }) => storedIds.has(id)).map(({ id, code }) => [id, { code, expiresAt }]),
+  );
+}
+
+/** Replaces the user's earlier code. Their password stays valid until this one is used. */
+export async function issueCode(tx: Transaction, userId: string): Promise<ActivationCode> {
+  const issued = (await issueCodes(tx, [userId], true)).get(userId);
+  if (!issued) throw new Error("An activation code was not stored.");
+  return issued;
+}
+
+/** For every active user who has no password. */
+export async function issueFirstCodes(
+  tx: Transaction,
+  replaceLive: boolean,
+): Promise<ActivationCodes["codes"]> {
+  const waiting = await queryRows<{ id: string; subject: string; name: string; unitCode: string }>(
+    tx,
+    sql`select u.id, u.auth_subject as subject, u.display_name as name, n.code as "unitCode"
+      from users u join units n on n.id = u.unit_id
+      where u.active and not exists (select p.user_id from passwords p where p.user_id = u.id)
+      order by n.code, u.auth_subject`,
+  );
+  const issued = await issueCodes(
+    tx,
+    waiting.map(({ id }) => id),
+    replaceLive,
+  );
+  return waiting.flatMap(({ id, ...user }) => {
+    const code = issued.get(id);
+    return code ? [{ ...user, ...code }] : [];
+  });
+}
+
+/** Spends the code, sets the password and signs the user out everywhere. False if the code is not right. */
+export async function activate(
+  database: Database,
+  { subject, code, password }: { subject: string; code: string; password: string },
+): Promise<boolean> {
+  await countGuess(database, "code", subject);
+  const hash = await hashPassword(password);
+  return database.asSignIn(async (tx) => {
+    const user = await findActiveUser(tx, subject);
+    if (!user) return false;
+    const spent = await tx
+      .delete(activationCodes)
+      .where(
+        and(
+          eq(activationCodes.userId, user.id),
+          eq(activationCodes.codeHash, hashOfCode(user.id, code)),
+          gt(activationCodes.expiresAt, sql`now()`),
+        ),
+      )
+      .returning();
+    if (spent.length === 0) return false;
+    await tx
+      .insert(passwords)
+      .values({ userId: user.id, hash })
+      .onConflictDoUpdate({ target: passwords.userId, set: { hash, setAt: sql`now()` } });
+    await tx.delete(sessions).where(eq(sessions.userId, user.id));
+    await forgetGuesses(tx, subject);
+    return true;
+  });
+}

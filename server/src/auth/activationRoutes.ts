@@ -1,0 +1,61 @@
+import {
+  activationCodeSchema,
+  activationCodesQuerySchema,
+  activationCodesSchema,
+  idSchema,
+  problemSchema,
+} from "@textbook-tracker/domain";
+import { eq } from "drizzle-orm";
+import { z } from "zod";
+import { users } from "../db/schema";
+import { HttpError } from "../failures";
+import type { Routes } from "../http/types";
+import { issueCode, issueFirstCodes } from "./activation";
+import type { SignInOptions } from "./options";
+
+export const NO_CODES_NEEDED =
+  "Users sign in at the state's own provider, so there are no activation codes. Passwords are set there.";
+
+export const activationRoutes: Routes<{ signIn: SignInOptions }> = async (
+  routes,
+  { database, signIn },
+) => {
+  routes.addHook("onRequest", async ({ user }) => {
+    if (user.role !== "state_admin")
+      throw new HttpError(403, "Only a state admin can issue activation codes.");
+    if (signIn.outsideProvider) throw new HttpError(409, NO_CODES_NEEDED);
+  });
+
+  routes.post(
+    "/api/admin/users/:id/activation-code",
+    {
+      schema: {
+        summary: "Issues a code with which the user sets or resets their password",
+        params: z.object({ id: idSchema }),
+        response: { 200: activationCodeSchema, default: problemSchema },
+      },
+    },
+    ({ user, params }) =>
+      database.asUser(user, async (tx) => {
+        const [holder] = await tx.select().from(users).where(eq(users.id, params.id));
+        if (!holder) throw new HttpError(404, "There is no such user.");
+        if (!holder.active)
+          throw new HttpError(409, "This user is deactivated. Make them active first.");
+        return issueCode(tx, holder.id);
+      }),
+  );
+
+  routes.post(
+    "/api/admin/activation-codes",
+    {
+      schema: {
+        summary: "Issues a code to every active user who has neither a password nor a live code",
+        querystring: activationCodesQuerySchema,
+        response: { 200: activationCodesSchema, default: problemSchema },
+      },
+    },
+    async ({ user, query }) => ({
+      codes: await database.asUser(user, (tx) => issueFirstCodes(tx, query.replaceUnused)),
+    }),
+  );
+};
