@@ -1,3 +1,4 @@
+import "./src/utils/zodWithoutEval";
 import { registerRootComponent } from "expo";
 import { App } from "./App";
 import { prepareHost } from "./src/utils/prepareHost";

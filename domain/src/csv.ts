@@ -16,9 +16,13 @@ export function csvLines(rows: readonly CsvRow[]): string {
   return Papa.unparse([...rows], { newline: LINE_END, escapeFormulae: NEEDS_GUARD }) + LINE_END;
 }
 
+/** Also for a downloaded file, as some platforms drop the mark when they read it as text. */
+export const withByteOrderMark = (csv: string): string =>
+  csv.startsWith(BYTE_ORDER_MARK) ? csv : BYTE_ORDER_MARK + csv;
+
 /** The start of a file that is written piece by piece. */
 export const csvHeader = (header: readonly string[]): string =>
-  BYTE_ORDER_MARK + csvLines([header]);
+  withByteOrderMark(csvLines([header]));
 
 export const toCsv = (header: readonly string[], rows: readonly CsvRow[]): string =>
   csvHeader(header) + csvLines(rows);

@@ -11,11 +11,14 @@ export interface Totals {
 export const pendingCopies = ({ allocated, received }: Omit<Totals, "damaged">): number =>
   Math.max(0, allocated - received);
 
+export const goodCopies = ({ received, damaged }: Omit<Totals, "allocated">): number =>
+  received - damaged;
+
 /** Good copies over allocated, to one decimal, rounded half up. Not capped; 0 with no allocation. */
 export function percentReceived({ allocated, received, damaged }: Totals): number {
   if (allocated === 0) return 0;
   // In whole numbers, as floating point rounds some halves down.
-  return Math.floor(((received - damaged) * 2000 + allocated) / (2 * allocated)) / 10;
+  return Math.floor((goodCopies({ received, damaged }) * 2000 + allocated) / (2 * allocated)) / 10;
 }
 
 type Movement = Pick<Consignment, "status" | "lines" | "receipts" | "revision"> & {

@@ -1,0 +1,4 @@
+import { config } from "zod";
+
+// Zod tries `eval` as schemas are made, which the web app's content security policy forbids.
+config({ jitless: true });
