@@ -2,6 +2,7 @@ import { z } from "zod";
 
 export const LABEL_LENGTH = 12;
 export const MAX_CODE_LENGTH = 64;
+const NUMBER_LENGTH = 8;
 
 /** No 0, O, 1, I or L, which people confuse when they type a torn label. */
 const LABEL_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
@@ -68,9 +69,19 @@ export function makeLabel(randomBytes: (count: number) => Uint8Array): string {
 export function consignmentNumber(shipmentId: string): string {
   let rest = parseInt(shipmentId.slice(-12), 16);
   let number = "";
-  for (let i = 0; i < 8; i++) {
+  for (let i = 0; i < NUMBER_LENGTH; i++) {
     number += LABEL_ALPHABET.charAt(rest % LABEL_ALPHABET.length);
     rest = Math.floor(rest / LABEL_ALPHABET.length);
   }
   return `${number.slice(0, 4)}-${number.slice(4)}`;
+}
+
+/** A number stands for the last 48 bits of its consignment's id, modulo this. */
+export const CONSIGNMENT_SERIALS = LABEL_ALPHABET.length ** NUMBER_LENGTH;
+
+/** What a normalized consignment number stands for, or null if the code is no such number. */
+export function serialOfNumber(code: string): number | null {
+  const digits = [...code].map((character) => LABEL_ALPHABET.indexOf(character));
+  if (digits.length !== NUMBER_LENGTH || digits.includes(-1)) return null;
+  return digits.reduceRight((serial, digit) => serial * LABEL_ALPHABET.length + digit, 0);
 }

@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { labelSchema } from "./codes";
-import { consignmentSchema, STATUSES } from "./consignment";
+import { consignmentSchema, currentReceipt, STATUSES, type Consignment } from "./consignment";
+import { hasOpenDiscrepancy } from "./discrepancies";
 import { idSchema, instantSchema, titleSchema, typedText, yearIdSchema } from "./model";
+import { countOf } from "./tally";
 import { packedBundlesSchema } from "./wire";
 
 export const CONSIGNMENTS_PER_PAGE = 50;
@@ -33,6 +35,23 @@ export const consignmentSummarySchema = consignmentSchema
     openDiscrepancy: z.boolean(),
   });
 export type ConsignmentSummary = z.infer<typeof consignmentSummarySchema>;
+
+const sumOf = <Line>(lines: readonly Line[], copiesOf: (line: Line) => number): number =>
+  lines.reduce((sum, line) => sum + copiesOf(line), 0);
+
+export function summarize(consignment: Consignment): ConsignmentSummary {
+  const { lines, statusEvents, receipts, resolutions, counting, people, ...head } = consignment;
+  const received = currentReceipt(consignment)?.lines;
+  return {
+    ...head,
+    lineCount: lines.length,
+    expected: sumOf(lines, (line) => line.expected),
+    counted: sumOf(lines, countOf),
+    accepted: received ? sumOf(received, (line) => line.accepted) : null,
+    damaged: sumOf(received ?? [], (line) => line.damaged),
+    openDiscrepancy: hasOpenDiscrepancy(consignment),
+  };
+}
 
 export const consignmentQuerySchema = z.object({
   year: yearIdSchema.optional(),

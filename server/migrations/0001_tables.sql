@@ -327,6 +327,7 @@ CREATE INDEX "shipments_block_id_tx_index" ON "shipments" USING btree ("block_id
 CREATE INDEX "shipments_school_id_year_id_index" ON "shipments" USING btree ("school_id","year_id");--> statement-breakpoint
 CREATE INDEX "shipments_from_unit_id_tx_index" ON "shipments" USING btree ("from_unit_id","tx");--> statement-breakpoint
 CREATE INDEX "shipments_to_unit_id_status_index" ON "shipments" USING btree ("to_unit_id","status");--> statement-breakpoint
+CREATE INDEX "shipments_dispatched_at_id_index" ON "shipments" USING btree ("dispatched_at","id");--> statement-breakpoint
 CREATE INDEX "shipments_to_moved_schools" ON "shipments" USING btree ("from_unit_id") WHERE school_id is not null and from_unit_id <> block_id;--> statement-breakpoint
 CREATE INDEX "status_events_shipment_id_index" ON "status_events" USING btree ("shipment_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

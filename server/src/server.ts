@@ -3,7 +3,7 @@ import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import swagger from "@fastify/swagger";
 import { sql } from "drizzle-orm";
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
+import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from "fastify";
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -16,9 +16,11 @@ import type { SignInOptions } from "./auth/options";
 import { auditRoutes } from "./audit/routes";
 import { requireUser } from "./auth/requireUser";
 import { signInRoutes } from "./auth/routes";
+import { consignmentRoutes } from "./consignments/routes";
 import type { Database } from "./db/database";
 import { answerWithProblem } from "./http/problems";
 import { serveWebApp } from "./http/webApp";
+import { serveLiveStatus } from "./live/routes";
 import { reportRoutes } from "./reports/routes";
 import { syncRoutes } from "./sync/routes";
 
@@ -27,6 +29,8 @@ export interface ServerOptions {
   /** The app's web build; without it only the API is served. */
   webAppFolder?: string;
   signIn?: SignInOptions;
+  /** Tests shorten the time between a live socket's pings. */
+  livePingMs?: number;
   logger?: FastifyServerOptions["logger"];
 }
 
@@ -35,10 +39,14 @@ export async function buildServer({
   database,
   webAppFolder,
   signIn = {},
+  livePingMs,
   logger,
 }: ServerOptions): Promise<FastifyInstance> {
   // Request lines would put addresses and sign-in codes in the log.
-  const server = Fastify({ logger, disableRequestLogging: true });
+  const server = Fastify({
+    logger,
+    logController: new LogController({ disableRequestLogging: true }),
+  });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(answerWithProblem);
@@ -68,6 +76,7 @@ export async function buildServer({
     transform: jsonSchemaTransform,
   });
 
+  await serveLiveStatus(server, database, livePingMs);
   server.get("/openapi.json", { schema: { hide: true } }, () => server.swagger());
   server.get(
     "/health",
@@ -88,6 +97,7 @@ export async function buildServer({
     requireUser(signedIn, database);
     await signedIn.register(activationRoutes, { database, signIn });
     await signedIn.register(syncRoutes, { database });
+    await signedIn.register(consignmentRoutes, { database });
     await signedIn.register(reportRoutes, { database });
     await signedIn.register(auditRoutes, { database });
     await signedIn.register(adminRoutes, { database });

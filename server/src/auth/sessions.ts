@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import { SESSION_HOURS, type User } from "@textbook-tracker/domain";
 import { and, eq, lt, sql } from "drizzle-orm";
-import { queryRows, type Database, type Transaction } from "../db/database";
+import { arrayOf, queryRows, type Database, type Transaction } from "../db/database";
 import { sessions } from "../db/schema";
 
 export const hashOf = (token: string): string =>
@@ -46,6 +46,27 @@ export async function userOfToken(database: Database, token: string): Promise<Us
     ),
   );
   return user;
+}
+
+/** The users of those tokens that are still good. Looking is no use of a session, so none is renewed. */
+export async function usersOfTokens(
+  database: Database,
+  tokens: string[],
+): Promise<Map<string, User>> {
+  const found = await database.asSignIn((tx) =>
+    queryRows<User & { tokenHash: string }>(
+      tx,
+      sql`select token_hash as "tokenHash", active.* from sessions join (${activeUsers}) active on active.id = user_id
+        where token_hash = any (${arrayOf("text", tokens.map(hashOf))}) and last_used_at > ${expiredBefore}`,
+    ),
+  );
+  const byHash = new Map(found.map(({ tokenHash, ...user }) => [tokenHash, user]));
+  return new Map(
+    tokens.flatMap((token) => {
+      const user = byHash.get(hashOf(token));
+      return user ? [[token, user]] : [];
+    }),
+  );
 }
 
 export async function endSession(database: Database, token: string): Promise<void> {

@@ -64,6 +64,7 @@ export const shipments = pgTable(
     index().on(shipment.schoolId, shipment.yearId),
     index().on(shipment.fromUnitId, shipment.tx),
     index().on(shipment.toUnitId, shipment.status),
+    index().on(shipment.dispatchedAt, shipment.id),
     index("shipments_to_moved_schools")
       .on(shipment.fromUnitId)
       .where(sql`school_id is not null and from_unit_id <> block_id`),

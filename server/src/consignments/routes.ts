@@ -1,0 +1,67 @@
+import {
+  bundleTraceSchema,
+  consignmentLookupSchema,
+  consignmentPageSchema,
+  consignmentQuerySchema,
+  idSchema,
+  MAX_CODE_LENGTH,
+  normalizeCode,
+  packBundles,
+  problemSchema,
+} from "@textbook-tracker/domain";
+import { z } from "zod";
+import { HttpError } from "../failures";
+import type { Routes } from "../http/types";
+import { loadManifest } from "./bundles";
+import { loadConsignments } from "./load";
+import { searchConsignments } from "./search";
+import { traceBundle } from "./trace";
+
+/** For what a phone has not cached. */
+export const consignmentRoutes: Routes = async (routes, { database }) => {
+  routes.get(
+    "/api/consignments",
+    {
+      schema: {
+        summary: "Searches the consignments in the user's scope",
+        querystring: consignmentQuerySchema,
+        response: { 200: consignmentPageSchema, "4xx": problemSchema },
+      },
+    },
+    ({ user, query }) => database.asUser(user, (tx) => searchConsignments(tx, user, query)),
+  );
+
+  routes.get(
+    "/api/consignments/:id",
+    {
+      schema: {
+        summary: "One consignment, with its manifest",
+        params: z.object({ id: idSchema }),
+        response: { 200: consignmentLookupSchema, "4xx": problemSchema },
+      },
+    },
+    ({ user, params: { id } }) =>
+      database.asUser(user, async (tx) => {
+        const [consignment] = await loadConsignments(tx, [id]);
+        if (!consignment)
+          throw new HttpError(404, "There is no such consignment among those that you may see.");
+        return { consignment, manifest: packBundles(await loadManifest(tx, id)) };
+      }),
+  );
+
+  routes.get(
+    "/api/bundles/:label/trace",
+    {
+      schema: {
+        summary: "A bundle, and each leg that it travelled within the user's scope",
+        params: z.object({ label: z.string().max(MAX_CODE_LENGTH) }),
+        response: { 200: bundleTraceSchema, "4xx": problemSchema },
+      },
+    },
+    async ({ user, params: { label } }) => {
+      const trace = await database.asUser(user, (tx) => traceBundle(tx, normalizeCode(label)));
+      if (!trace) throw new HttpError(404, "No bundle has this label. Check it, and try again.");
+      return trace;
+    },
+  );
+};
