@@ -5,6 +5,7 @@ import {
 } from "@textbook-tracker/domain";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { saveRecord } from "../src/admin/saveRecord";
 import * as tables from "../src/db/schema";
 import { openWorld, YEAR, type World } from "./support/world";
 
@@ -75,6 +76,14 @@ test("a school is added, found, corrected and moved, in the admin's name", async
       `select distinct user_id from audit_events where entity_id = '${records[0].id}'`,
     ),
   ).toEqual([{ user_id: world.admin.id }]);
+});
+
+test("one transaction can save several records", async () => {
+  await world.database.asOperator(async (tx) => {
+    for (const code of ["P1", "P2"])
+      await saveRecord(tx, "warehouses", "add", { values: { code, name: "Pair" } });
+  });
+  expect((await list("warehouses", { search: "pair" })).records).toHaveLength(2);
 });
 
 test("each fault of a form is given with its field", () =>

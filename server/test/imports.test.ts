@@ -144,8 +144,12 @@ test("an absent optional column is left alone, an empty cell clears, and unknown
 });
 
 test("a new subject takes the file's commonest spelling", async () => {
-  await load("titles", "code,class,subject,medium\nE1,1,evs,hindi\nE2,2,EVS,Hindi\nE3,3,EVS,Hindi");
+  await load(
+    "titles",
+    "code,class,subject,medium\nE1,1,evs,hindi\nE2,2,EVS,Hindi\nE3,3,EVS,Hindi\nE4,4,E.V.S.,Ｈindi",
+  );
   expect(await exported("titles")).toContain("E1,1,EVS,Hindi");
+  expect(await exported("titles")).toContain("E4,4,EVS,Hindi");
 });
 
 test.each([

@@ -73,6 +73,8 @@ export async function saveRecord(
     if (intent === "add" && !added) throw taken(kind);
     if (intent === "change" && added) throw missing(kind);
     await save();
+    // The transaction may go on to save another record.
+    await tx.execute(sql`drop table staged, planned`);
   } catch (error) {
     throw sqlStateOf(error) === UNIQUE_VIOLATION ? taken(kind) : error;
   }

@@ -71,7 +71,7 @@ export async function findClashes(
 export async function unifySpellings(tx: Transaction, mayRespell: boolean): Promise<void> {
   for (const word of [sql`subject`, sql`medium`]) {
     const likeness = (table: SQL): SQL =>
-      sql`lower(regexp_replace(${table}.${word}, ' +', ' ', 'g'))`;
+      sql`lower(regexp_replace(normalize(${table}.${word}, nfkc), '[ .]+', '', 'g'))`;
     const commonest = (table: SQL, among: SQL): SQL => sql`
       select ${likeness(table)} as likeness, mode() within group (order by ${word} collate "C") as spelling
       from ${table} where ${among} group by 1`;

@@ -46,6 +46,8 @@ export async function stageRows(
     column.refersTo ? { column, references: new References(column) } : [],
   );
   let stagedCount = 0;
+  // The database stores one batch while the next is being read.
+  let storing: Promise<unknown> = Promise.resolve();
 
   for await (const batch of batches) {
     const rows = batch.map(({ row, cells }) => {
@@ -55,6 +57,7 @@ export async function stageRows(
       );
       return { row, cells, values, found };
     });
+    await storing;
     for (const { column, references } of referring) {
       const codes = rows.map(({ values }) => values[column.name]);
       await references.learn(
@@ -85,12 +88,19 @@ export async function stageRows(
       ({ name }) =>
         sql`${sql.param(sound.map(({ values }) => values[name]?.toString() ?? null))}::text[]`,
     );
-    await tx.execute(sql`
+    storing = tx
+      .execute(
+        sql`
       insert into staged select row_number, ${eachColumn(columns, ({ column, type }) => `${column}::${type}`)}
       from unnest(${sql.param(sound.map(({ row }) => row))}::int[], ${sql.join(arrays, sql`, `)})
-        as given (row_number, ${eachColumn(columns, ({ column }) => column)})`);
+        as given (row_number, ${eachColumn(columns, ({ column }) => column)})`,
+      )
+      .then();
+    // A failure is thrown where it is next awaited.
+    storing.catch(() => undefined);
     stagedCount += sound.length;
   }
+  await storing;
   await tx.execute(sql`analyze staged`);
   return stagedCount;
 }
