@@ -30,11 +30,11 @@ export async function freePort() {
 export async function startCluster(settings: string[] = []) {
   const folder = mkdtempSync(join(tmpdir(), "tracker-postgres-"));
   // PostgreSQL refuses to run as root.
-  const idOfNobody = (flag) => Number(execFileSync("id", [flag, "nobody"]));
+  const idOfNobody = (flag: string) => Number(execFileSync("id", [flag, "nobody"]));
   const account =
     process.getuid?.() === 0 ? { uid: idOfNobody("-u"), gid: idOfNobody("-g") } : null;
   if (account) chownSync(folder, account.uid, account.gid);
-  const run = (program, ...args) =>
+  const run = (program: string, ...args: string[]) =>
     execFileSync(postgresProgram(program), ["-D", join(folder, "data"), ...args], {
       ...account,
       cwd: folder,
@@ -72,7 +72,7 @@ export async function startCluster(settings: string[] = []) {
 }
 
 /** Vitest's global set-up for the `postgres` project: one cluster, with a migrated database to copy. */
-export default async function setUp(project) {
+export default async function setUp(project: { provide(name: string, value: string): void }) {
   const cluster = await startCluster(["fsync=off", "max_connections=300"]);
   try {
     await (await Database.open({ kind: "postgres", url: `${cluster.url}/template1` })).close();
