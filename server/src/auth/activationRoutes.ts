@@ -13,7 +13,7 @@ import type { Routes } from "../http/types";
 import { issueCode, issueFirstCodes } from "./activation";
 import type { SignInOptions } from "./options";
 
-export const NO_CODES_NEEDED =
+const NO_CODES_NEEDED =
   "Users sign in at the state's own provider, so there are no activation codes. Passwords are set there.";
 
 export const activationRoutes: Routes<{ signIn: SignInOptions }> = async (

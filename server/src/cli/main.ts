@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import { OperatorError } from "../failures";
+import { adminCommand } from "./admin";
 import { demoCommand } from "./demo";
 import { exportCommand } from "./export";
 import { importCommand } from "./import";
@@ -9,6 +10,7 @@ import { serveCommand } from "./serve";
 const program = new Command("textbook-tracker")
   .description("Follows a state's textbooks from warehouse to block depot to school.")
   .addCommand(demoCommand)
+  .addCommand(adminCommand)
   .addCommand(importCommand)
   .addCommand(exportCommand)
   .addCommand(serveCommand);
