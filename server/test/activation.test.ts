@@ -22,14 +22,18 @@ const codePath = ({ id }) => `/api/admin/users/${id}/activation-code`;
 const issue = async (user) =>
   activationCodeSchema.parse((await world.admin.request("POST", codePath(user))).json());
 const issueAll = async (query = "") =>
-  activationCodesSchema.parse((await world.admin.request("POST", `/api/admin/activation-codes${query}`)).json()).codes;
+  activationCodesSchema.parse(
+    (await world.admin.request("POST", `/api/admin/activation-codes${query}`)).json(),
+  ).codes;
 const alertOf = ({ html }) => html.match(/role="alert">([^<]*)/)?.[1];
 const signInRows = (query) => world.database.asSignIn((tx) => queryRows(tx, sql.raw(query)));
 
 async function activatedTeacher(password = PASSWORD) {
   const teacher = await world.addSchool();
   const { code } = await issue(teacher);
-  const { token } = await client.sessionFrom(await client.activate(teacher.subject, code, password));
+  const { token } = await client.sessionFrom(
+    await client.activate(teacher.subject, code, password),
+  );
   return { ...teacher, token, code };
 }
 
@@ -40,10 +44,14 @@ describe("activation", () => {
     expect(code).toMatch(/^\w{4}-\w{4}-\w{4}$/);
     expect((Date.parse(expiresAt) - Date.now()) / 86_400_000).toBeCloseTo(14, 1);
     const typed = ` ${code.toLowerCase().replace("-", " ").replace("-", "–")} `;
-    const session = await client.sessionFrom(await client.activate(`${teacher.subject} `, typed, PASSWORD));
+    const session = await client.sessionFrom(
+      await client.activate(`${teacher.subject} `, typed, PASSWORD),
+    );
     expect(session.user).toEqual(teacher.user);
     expect((await client.activate(teacher.subject, code, "another password")).status).toBe(400);
-    expect((await client.sessionFrom(await client.withPassword(teacher.subject, PASSWORD))).user).toEqual(teacher.user);
+    expect(
+      (await client.sessionFrom(await client.withPassword(teacher.subject, PASSWORD))).user,
+    ).toEqual(teacher.user);
   });
 
   test("a replaced, expired or someone else's code gets the same answer as an unknown subject", async () => {
@@ -52,8 +60,15 @@ describe("activation", () => {
     const live = await issue(teacher);
     const expired = await issue(late);
     await world.sql(`update activation_codes set expires_at = now() where user_id = '${late.id}'`);
-    for (const [subject, { code }] of [["nobody", live], [teacher.subject, replaced], [late.subject, expired], [late.subject, live]])
-      expect(alertOf(await client.activate(subject, code, PASSWORD))).toMatch(/^That code does not work/);
+    for (const [subject, { code }] of [
+      ["nobody", live],
+      [teacher.subject, replaced],
+      [late.subject, expired],
+      [late.subject, live],
+    ])
+      expect(alertOf(await client.activate(subject, code, PASSWORD))).toMatch(
+        /^That code does not work/,
+      );
   });
 
   test("an unfit password is explained, and does not spend the code", async () => {
@@ -92,17 +107,25 @@ describe("activation", () => {
   test("both steps are audited, and no secret is stored as it was typed", async () => {
     const teacher = await activatedTeacher();
     const audit = await world.database.asOperator((tx) =>
-      queryRows(tx, sql`select user_id, after from audit_events where entity_id = ${teacher.id} and action = 'update' order by id`),
+      queryRows(
+        tx,
+        sql`select user_id, after from audit_events where entity_id = ${teacher.id} and action = 'update' order by id`,
+      ),
     );
     expect(audit).toEqual([
       { user_id: world.admin.id, after: { activation_code_expires_at: expect.any(String) } },
       { user_id: teacher.id, after: { password_set_at: expect.any(String) } },
     ]);
     const { code } = await issue(teacher);
-    const stored = JSON.stringify(await signInRows("select * from passwords join activation_codes using (user_id)"));
+    const stored = JSON.stringify(
+      await signInRows("select * from passwords join activation_codes using (user_id)"),
+    );
     expect(stored).toContain(teacher.id);
-    for (const secret of [PASSWORD, code, code.replaceAll("-", "")]) expect(stored).not.toContain(secret);
-    await expect(world.database.asUser(world.admin, (tx) => tx.execute(sql`select hash from passwords`))).rejects.toMatchObject({ cause: { code: "42501" } });
+    for (const secret of [PASSWORD, code, code.replaceAll("-", "")])
+      expect(stored).not.toContain(secret);
+    await expect(
+      world.database.asUser(world.admin, (tx) => tx.execute(sql`select hash from passwords`)),
+    ).rejects.toMatchObject({ cause: { code: "42501" } });
   });
 });
 
@@ -114,12 +137,19 @@ describe("issuing", () => {
     const retired = await world.addSchool();
     await world.sql(`update users set active = false where id = '${retired.id}'`);
     expect((await world.admin.request("POST", codePath(retired))).statusCode).toBe(409);
-    expect((await world.admin.request("POST", codePath({ id: randomUUID() }))).statusCode).toBe(404);
+    expect((await world.admin.request("POST", codePath({ id: randomUUID() }))).statusCode).toBe(
+      404,
+    );
   });
 
   test("in bulk serves each active user with neither password nor live code, once", async () => {
     await issueAll();
-    const [fresh, lapsed, waiting, retired] = [await world.addSchool(), await world.addSchool(), await world.addSchool(), await world.addSchool()];
+    const [fresh, lapsed, waiting, retired] = [
+      await world.addSchool(),
+      await world.addSchool(),
+      await world.addSchool(),
+      await world.addSchool(),
+    ];
     const settled = await activatedTeacher();
     await issue(lapsed);
     await issue(waiting);
@@ -127,27 +157,37 @@ describe("issuing", () => {
       update users set active = false where id = '${retired.id}'`);
 
     const codes = (await Promise.all([issueAll(), issueAll()])).flat();
-    expect(codes.map(({ subject }) => subject).sort()).toEqual([fresh.subject, lapsed.subject].sort());
+    expect(codes.map(({ subject }) => subject).sort()).toEqual(
+      [fresh.subject, lapsed.subject].sort(),
+    );
     const first = codes.find(({ subject }) => subject === fresh.subject);
     expect(first).toMatchObject({ name: fresh.displayName, unitCode: fresh.unit.code });
     expect((await client.activate(fresh.subject, first.code, PASSWORD)).status).toBe(303);
 
     const replaced = (await issueAll("?replaceUnused=true")).map(({ subject }) => subject);
-    expect([lapsed, waiting, fresh, settled, retired].map(({ subject }) => replaced.includes(subject))).toEqual([true, true, false, false, false]);
+    expect(
+      [lapsed, waiting, fresh, settled, retired].map(({ subject }) => replaced.includes(subject)),
+    ).toEqual([true, true, false, false, false]);
   });
 });
 
 describe("throttling", () => {
   const guessAtOnce = async (guess) => {
-    const pages = await Promise.all(Array.from({ length: MAX_GUESSES + 2 }, () => guess(signInClient(world.url))));
+    const pages = await Promise.all(
+      Array.from({ length: MAX_GUESSES + 2 }, () => guess(signInClient(world.url))),
+    );
     return pages.map((page) => `${page.status} ${alertOf(page).replace(/\d+ minutes/, "")}`).sort();
   };
 
   test("stops guesses at one subject, known or not, and nobody else at that address", async () => {
     const [teacher, neighbour] = [await activatedTeacher(), await activatedTeacher()];
-    const answers = await guessAtOnce((browser) => browser.withPassword(teacher.subject, "a guess"));
+    const answers = await guessAtOnce((browser) =>
+      browser.withPassword(teacher.subject, "a guess"),
+    );
     expect(answers.filter((answer) => answer.startsWith("429"))).toHaveLength(2);
-    expect(await guessAtOnce((browser) => browser.withPassword("unknown", "a guess"))).toEqual(answers);
+    expect(await guessAtOnce((browser) => browser.withPassword("unknown", "a guess"))).toEqual(
+      answers,
+    );
     expect((await client.withPassword(teacher.subject, PASSWORD)).status).toBe(429);
     expect((await client.withPassword(neighbour.subject, PASSWORD)).status).toBe(303);
     await world.sql("update sign_in_guesses set expires_at = now()");
@@ -178,9 +218,12 @@ test("the sweep clears what has expired and nothing else", async () => {
   const tables = ["activation_codes", "sign_in_guesses", "sign_in_steps"];
   await leaveRows();
   for (const table of tables) await world.sql(`update ${table} set expires_at = now()`);
-  await world.sql(`update sessions set last_used_at = now() - interval '73 hours' where user_id <> '${world.admin.id}'`);
+  await world.sql(
+    `update sessions set last_used_at = now() - interval '73 hours' where user_id <> '${world.admin.id}'`,
+  );
   await leaveRows();
   await sweepExpired(world.database);
-  for (const table of tables) expect(await signInRows(`select 1 from ${table}`), table).toHaveLength(1);
+  for (const table of tables)
+    expect(await signInRows(`select 1 from ${table}`), table).toHaveLength(1);
   expect(await signInRows("select 1 from sessions")).toHaveLength(2);
 });

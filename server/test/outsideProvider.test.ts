@@ -18,8 +18,12 @@ afterAll(async () => {
 });
 
 async function signInAs(subject, origin = world.url) {
-  const client = signInClient(origin, (url) => url.replace(/.*(?=\/interaction\/)/, issuer.settings.issuer));
-  const { tokenRequest } = await (await client.open(`${world.url}/signed-in`)).submit("", { subject });
+  const client = signInClient(origin, (url) =>
+    url.replace(/.*(?=\/interaction\/)/, issuer.settings.issuer),
+  );
+  const { tokenRequest } = await (
+    await client.open(`${world.url}/signed-in`)
+  ).submit("", { subject });
   return () => client.redeem(tokenRequest);
 }
 
@@ -38,14 +42,19 @@ test("our own page and activation codes are off", async () => {
   expect((await fetch(`${world.url}/oidc/auth`)).status).toBe(404);
   for (const path of ["activation-codes", `users/${world.teacher.id}/activation-code`]) {
     const response = await world.admin.request("POST", `/api/admin/${path}`);
-    expect([response.statusCode, response.json().message]).toEqual([409, expect.stringContaining("own provider")]);
+    expect([response.statusCode, response.json().message]).toEqual([
+      409,
+      expect.stringContaining("own provider"),
+    ]);
   }
 });
 
 test.each([{ clientSecret: "wrong" }, { subjectClaim: "staff_number" }])(
   "the wrong setting %j is the service's fault, not the user's",
   async (change) => {
-    const service = await startStandIn(world.database, { signIn: { outsideProvider: { ...issuer.settings, ...change } } });
+    const service = await startStandIn(world.database, {
+      signIn: { outsideProvider: { ...issuer.settings, ...change } },
+    });
     onTestFinished(() => service.close());
     expect((await (await signInAs(world.teacher.subject, service.url))()).status).toBe(502);
   },

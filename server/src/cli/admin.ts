@@ -78,7 +78,9 @@ export const adminCommand = new Command("admin").description("look after state a
 
 adminCommand
   .command("add")
-  .description("make a state admin and print their activation code, or a new code for an existing one")
+  .description(
+    "make a state admin and print their activation code, or a new code for an existing one",
+  )
   .requiredOption("--subject <id>", "the ID that they sign in with")
   .requiredOption("--name <name>", "their name, as the app shows it")
   .requiredOption("--unit <code>", "their warehouse's code; the warehouse is added if it is new")

@@ -16,11 +16,20 @@ export async function startOtherIssuer() {
     /** Starts answering, once the app's address is known. */
     register(appOrigin: string) {
       const provider = new Provider(issuer, {
-        clients: [{ client_id: CLIENT.clientId, client_secret: CLIENT.clientSecret, redirect_uris: [`${appOrigin}/signed-in`] }],
+        clients: [
+          {
+            client_id: CLIENT.clientId,
+            client_secret: CLIENT.clientSecret,
+            redirect_uris: [`${appOrigin}/signed-in`],
+          },
+        ],
         cookies: { keys: ["for tests"] },
         claims: { profile: ["preferred_username"] },
         features: { devInteractions: { enabled: false } },
-        findAccount: (_context, id) => ({ accountId: id, claims: () => ({ sub: id, preferred_username: id.replace("opaque-", "") }) }),
+        findAccount: (_context, id) => ({
+          accountId: id,
+          claims: () => ({ sub: id, preferred_username: id.replace("opaque-", "") }),
+        }),
       });
       const handle = provider.callback();
       server.on("request", async (request, response) => {
@@ -28,13 +37,19 @@ export async function startOtherIssuer() {
         if (request.method === "GET")
           return response
             .setHeader("content-type", "text/html")
-            .end('<form method="post"><label>Staff number <input name="subject"></label><button>Continue</button></form>');
+            .end(
+              '<form method="post"><label>Staff number <input name="subject"></label><button>Continue</button></form>',
+            );
         const subject = new URLSearchParams(await text(request)).get("subject");
-        if (!subject) return provider.interactionFinished(request, response, { error: "access_denied" });
+        if (!subject)
+          return provider.interactionFinished(request, response, { error: "access_denied" });
         const accountId = `opaque-${subject}`;
         const grant = new provider.Grant({ accountId, clientId: CLIENT.clientId });
         grant.addOIDCScope("openid profile");
-        await provider.interactionFinished(request, response, { login: { accountId }, consent: { grantId: await grant.save() } });
+        await provider.interactionFinished(request, response, {
+          login: { accountId },
+          consent: { grantId: await grant.save() },
+        });
       });
     },
     close() {
