@@ -1,6 +1,6 @@
 import { ACTIVATION_CODE_DAYS, codeField } from "@textbook-tracker/domain";
 import { Command } from "commander";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { saveRecord } from "../admin/saveRecord";
 import { issueCode } from "../auth/activation";
 import { signInSettings } from "../auth/settings";
@@ -19,9 +19,12 @@ interface NewAdmin {
 const OPTION_OF_COLUMN: Record<string, string> = { subject: "--subject", name: "--name" };
 
 async function addWarehouseIfNew(tx: Transaction, typedCode: string): Promise<void> {
-  const code = codeField.safeParse(typedCode).data ?? typedCode;
-  const known = await tx.$count(units, eq(units.codeKey, sql`code_key(${code})`));
-  if (!known) await saveRecord(tx, "warehouses", "add", { values: { code, name: code } });
+  const { data: code, error } = codeField.safeParse(typedCode.trim());
+  if (error) throw new OperatorError(`--unit: ${error.issues[0]?.message}`);
+  await tx
+    .insert(units)
+    .values({ kind: "state_warehouse", code: String(code), name: String(code) })
+    .onConflictDoNothing();
 }
 
 /** Gives the admin's id, and what to tell the operator. */
