@@ -7,6 +7,9 @@ import { printedCode, runCommand, startServe } from "./support/command";
 import { newDatabaseLocation } from "./support/database";
 import { signInClient } from "./support/signInFlow";
 
+// Each command is a new process that opens the database.
+vi.setConfig({ testTimeout: 360_000 });
+
 const folder = mkdtempSync(join(tmpdir(), "first-admin-"));
 let data: string[];
 let settings: Record<string, string>;
