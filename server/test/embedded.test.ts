@@ -1,0 +1,105 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { once } from "node:events";
+import fs from "node:fs";
+import { createServer } from "node:net";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { makeLabel } from "@textbook-tracker/domain";
+import { beforeAll, expect, it, onTestFinished, vi } from "vitest";
+import { Database } from "../src/db/database";
+import { titles } from "../src/db/schema";
+import { item } from "./support/items";
+import { scratchFolder, startCommand } from "./support/process";
+import { openWorld, YEAR } from "./support/world";
+
+const open = (path) => Database.open({ kind: "folder", path });
+
+async function ask(path, script) {
+  const database = await open(path);
+  return database.driver.asOwner((run) => run(script)).finally(() => database.close());
+}
+
+let original, token, titleId;
+beforeAll(async () => {
+  original = fs.mkdtempSync(join(tmpdir(), "tracker-"));
+  const world = await openWorld({}, await open(original));
+  token = world.admin.token;
+  titleId = world.titles[0].id;
+  await world.close();
+  return () => fs.rmSync(original, { recursive: true });
+});
+
+function copyOf(source, folder = scratchFolder()) {
+  fs.cpSync(source, folder, { recursive: true });
+  return folder;
+}
+
+it("syncs every commit to disk before it answers", async () => {
+  const database = await open(copyOf(original));
+  const fsync = vi.spyOn(fs, "fsyncSync");
+  try {
+    for (let commit = 0; commit < 20; commit++) {
+      fsync.mockClear();
+      const title = { code: `S${commit}`, class: 1, subject: "Art", medium: "Hindi" };
+      await database.asOperator((tx) => tx.insert(titles).values(title));
+      expect(fsync).toHaveBeenCalled();
+    }
+  } finally {
+    fsync.mockRestore();
+    await database.close();
+  }
+});
+
+it("refuses a second process by name, and opens a killed one's folder with its data", async () => {
+  const folder = copyOf(original);
+  const serve = () => startCommand(["serve", "--port", "0", "--data", folder]);
+  const first = serve();
+  const url = await first.address();
+  const second = await serve().ended;
+  expect(second.code).toBe(1);
+  expect(second.output).toContain(`The data folder ${folder} is in use`);
+
+  const label = makeLabel(randomBytes);
+  const items = [item("labels", { yearId: YEAR, titleId, copies: 5, labels: [label] })];
+  const response = await fetch(`${url}/sync/push`, {
+    method: "POST",
+    headers: { authorization: `Bearer ${token}`, "content-type": "application/json" },
+    body: JSON.stringify({ deviceId: randomUUID(), items }),
+  });
+  const { results, epoch } = await response.json();
+  expect(results).toEqual([{ status: "applied" }]);
+  await first.stop("SIGKILL");
+
+  expect(await ask(folder, "select label_code as label, current_epoch() as epoch from bundles")).toEqual([{ label, epoch }]);
+});
+
+it("names a busy port", async () => {
+  const holder = createServer().listen(0, "127.0.0.1");
+  onTestFinished(() => void holder.close());
+  await once(holder, "listening");
+  const { port } = holder.address();
+  const { code, output } = await startCommand(["serve", "--port", `${port}`, "--data", copyOf(original)]).ended;
+  expect(code).toBe(1);
+  expect(output).toContain(`Port ${port} is in use`);
+});
+
+it("refuses a database from a newer release, and lets go of its folder", async () => {
+  const folder = copyOf(original);
+  await ask(folder, "insert into schema_migrations select max(position) + 1 from schema_migrations");
+  await expect(open(folder)).rejects.toThrow("newer release");
+  await expect(open(folder)).rejects.toThrow("newer release");
+});
+
+it("keeps its epoch over a restart, and changes it when the folder is copied back", async () => {
+  const folder = copyOf(original);
+  const epoch = () => ask(folder, "select current_epoch()");
+  const before = await epoch();
+  expect(await epoch()).toEqual(before);
+
+  const backup = copyOf(folder);
+  fs.rmSync(folder, { recursive: true });
+  copyOf(backup, folder);
+  const restored = await epoch();
+  expect(restored).not.toEqual(before);
+  expect(await epoch()).toEqual(restored);
+});

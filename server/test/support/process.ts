@@ -1,0 +1,45 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { onTestFinished } from "vitest";
+
+const MAIN = fileURLToPath(new URL("../../src/cli/main.ts", import.meta.url));
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), "tracker-"));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** The command line as a process of its own, killed when the test ends. */
+export function startCommand(args, env = {}) {
+  const child = spawn(process.execPath, ["--import", "tsx", MAIN, ...args], {
+    env: { ...process.env, DATABASE_URL: "", DATABASE_OWNER_URL: "", ...env },
+  });
+  let output = "";
+  for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text));
+  const ended = once(child, "close").then(([code]) => ({ code, output }));
+  function stop(signal = "SIGTERM") {
+    child.kill(signal);
+    return ended;
+  }
+  onTestFinished(() => stop("SIGKILL"));
+  return {
+    ended,
+    stop,
+    /** The address that it prints once it is listening. */
+    address: () =>
+      new Promise((resolve, reject) => {
+        const look = () => {
+          const found = output.match(/(http:\/\/[\d.]+:\d+)\s/);
+          if (found) resolve(found[1]);
+        };
+        look();
+        child.stdout.on("data", look);
+        void ended.then(() => reject(new Error(output)));
+      }),
+  };
+}

@@ -1,0 +1,94 @@
+/**
+ * Who may do what to which rows, table by table. Each rule is a condition that the owner evaluates,
+ * in which ME is the acting user and HERE their unit. What is not listed is allowed to nobody.
+ */
+const ALL = "true";
+const ofShipments = (condition) => `shipment_id in (select id from shipments where ${condition})`;
+const OWN_SCHOOLS = "(select id from units where parent_id = HERE)";
+const TO_HERE = "to_unit_id = HERE";
+const TO_BLOCK = `(${TO_HERE} or to_unit_id in ${OWN_SCHOOLS})`;
+
+const everyone = { state_admin: ALL, block_official: ALL, school_staff: ALL };
+const admin = { state_admin: ALL };
+const signIn = { sign_in: ALL };
+const shipments = { ...admin, block_official: TO_BLOCK, school_staff: TO_HERE };
+const parts = { ...admin, block_official: ofShipments(TO_BLOCK), school_staff: ofShipments(TO_HERE) };
+const receiver = { block_official: ofShipments(TO_HERE), school_staff: ofShipments(TO_HERE) };
+const drafts = {
+  state_admin: ofShipments("status = 'draft'"),
+  block_official: ofShipments(`status = 'draft' and ${TO_BLOCK}`),
+};
+const ownSchools = {
+  ...admin,
+  block_official: `school_id in ${OWN_SCHOOLS}`,
+  school_staff: "school_id = HERE",
+};
+const ownAnswers = Object.fromEntries(Object.keys(everyone).map((role) => [role, "author_id = ME"]));
+const keptByAdmin = (change) => ({ insert: admin, update: admin, change });
+const keptBySignIn = (change) => ({ read: signIn, insert: signIn, update: signIn, delete: signIn, change });
+
+/** `change` reads no column, so that the read policies cannot hide a gap in the update policies. */
+export const SCOPE_RULES = {
+  academic_years: { read: everyone, ...keptByAdmin("ends_on = '2099-01-01'") },
+  titles: { read: everyone, ...keptByAdmin("pages = 1") },
+  bundles: { read: everyone, ...keptByAdmin("copies = 1"), insert: { ...admin, block_official: ALL } },
+  units: {
+    read: { ...admin, ...signIn, block_official: "HERE in (id, parent_id)", school_staff: "id = HERE" },
+    ...keptByAdmin("active = true"),
+  },
+  users: {
+    read: { ...admin, ...signIn, block_official: "id = ME", school_staff: "id = ME" },
+    ...keptByAdmin("active = true"),
+  },
+  allocations: { read: ownSchools, ...keptByAdmin("quantity = 1") },
+
+  shipments: {
+    read: shipments,
+    insert: {
+      state_admin: "from_unit_id = HERE and status = 'draft'",
+      block_official: `from_unit_id = HERE and status = 'draft' and ${TO_BLOCK}`,
+    },
+    update: shipments,
+    change: "updated_at = now()",
+  },
+  shipment_lines: { read: parts, insert: drafts, update: { ...admin, ...receiver }, change: "remark = ''" },
+  shipment_bundles: { read: parts, insert: drafts },
+  scan_events: { read: parts, insert: receiver },
+  counting_spells: {
+    read: parts,
+    insert: receiver,
+    update: { block_official: "by_user = ME", school_staff: "by_user = ME" },
+    change: "events = 0",
+  },
+  receipts: { read: parts, insert: receiver },
+  status_events: { read: parts, insert: parts },
+  resolutions: { read: parts, insert: { ...admin, block_official: parts.block_official } },
+
+  school_figures: { read: ownSchools },
+  block_title_figures: { read: { ...admin, block_official: "block_id = HERE" } },
+  audit_events: { read: admin },
+  push_answers: { read: ownAnswers, insert: ownAnswers },
+  stale_figures: {},
+  sync_epoch: {},
+  schema_migrations: {},
+
+  sessions: keptBySignIn("last_used_at = now()"),
+  sign_in_steps: keptBySignIn("consumed = true"),
+  sign_in_guesses: keptBySignIn("count = 0"),
+  sign_in_keys: { read: signIn, insert: signIn },
+  passwords: { read: { ...admin, ...signIn }, insert: signIn, update: signIn, change: "hash = ''" },
+  activation_codes: { read: { ...admin, ...signIn }, ...keptByAdmin("code_hash = ''"), delete: signIn },
+};
+
+const APP_ROLES = ["block_official", "school_staff", "state_admin"];
+
+/** The functions that run with the owner's rights and that any role may call. */
+export const DEFINER_CALLERS = {
+  copies_sent_to_moved_schools: ["block_official", "state_admin"],
+  current_epoch: APP_ROLES,
+  refresh_statistics: ["state_admin"],
+  restate_stale_figures: ["state_admin"],
+  shipment_exists: APP_ROLES,
+  shipment_parties: APP_ROLES,
+  stored_scan_ids: APP_ROLES,
+};
