@@ -116,6 +116,7 @@ begin
 end $$;
 
 create policy in_own_name on scan_events as restrictive for insert with check (scanned_by = (select acting_user_id()));
+create policy own_spells_only on counting_spells as restrictive for update using (by_user = (select acting_user_id()));
 create policy receiver_only on shipment_lines as restrictive for update to tracker_block_official
   using (exists (select from shipments where shipments.id = shipment_id and to_unit_id = (select acting_unit_id())));
 
