@@ -23,7 +23,9 @@ async function expectSampleState(folder) {
 
     for (const user of users.filter((each) => each && each.role !== "state_admin")) {
       const { shipments } = await pull(database, user, { part: "records" });
-      const waiting = shipments.filter(({ to, status }) => to.id === user.unit.id && isOpen(status));
+      const waiting = shipments.filter(
+        ({ to, status }) => to.id === user.unit.id && isOpen(status),
+      );
       expect(waiting, user.unit.name).toHaveLength(1);
       if (user === users[0]) expect(waiting[0].lines).toHaveLength(3);
       if (user.role !== "block_official") continue;
@@ -31,7 +33,9 @@ async function expectSampleState(folder) {
       expect(new Set(shipments.map(({ status }) => status)).size).toBe(5);
       expect(shipments.some(hasOpenDiscrepancy)).toBe(true);
       expect(shipments.some(({ replacesId }) => replacesId)).toBe(true);
-      const ages = shipments.filter(({ status }) => isOpen(status)).map(({ dispatchedAt }) => Date.now() - Date.parse(dispatchedAt));
+      const ages = shipments
+        .filter(({ status }) => isOpen(status))
+        .map(({ dispatchedAt }) => Date.now() - Date.parse(dispatchedAt));
       expect(Math.max(...ages)).toBeGreaterThan(14 * DAY_MS);
       expect(Math.min(...ages)).toBeGreaterThan(0);
       const stock = Object.values(balanceOf(user.unit.id, shipments));
@@ -46,7 +50,9 @@ async function expectSampleState(folder) {
 it("starts over after an interrupted first run, ignores DATABASE_URL, and then keeps its data", async () => {
   const folder = scratchFolder();
   const interrupted = demo(folder);
-  await expect.poll(() => existsSync(join(folder, "postgres", "PG_VERSION")), { timeout: 60_000 }).toBe(true);
+  await expect
+    .poll(() => existsSync(join(folder, "postgres", "PG_VERSION")), { timeout: 60_000 })
+    .toBe(true);
   await interrupted.stop("SIGKILL");
   rmSync(join(folder, "seeded"), { force: true });
 
@@ -54,7 +60,10 @@ it("starts over after an interrupted first run, ignores DATABASE_URL, and then k
   const page = await (await fetch(`${await first.address()}/demo/barcodes`)).text();
   expect(page).toContain("Neemtola Primary School");
   expect(page).not.toContain("<script");
-  expect(await first.stop()).toEqual({ code: 0, output: expect.stringContaining("Making a sample state") });
+  expect(await first.stop()).toEqual({
+    code: 0,
+    output: expect.stringContaining("Making a sample state"),
+  });
 
   const second = demo(folder);
   await second.address();

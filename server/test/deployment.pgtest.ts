@@ -56,7 +56,10 @@ it("wakes an official on one server process for a receipt that reached another",
 
 it("wakes everyone after a gap in listening, and drops whoever was deactivated in it", async () => {
   const leaver = await world.addSchool();
-  const [staying, leaving] = [await connectLive(world.url, world.otherTeacher), await connectLive(world.url, leaver)];
+  const [staying, leaving] = [
+    await connectLive(world.url, world.otherTeacher),
+    await connectLive(world.url, leaver),
+  ];
   await world.sql(`
     select pg_terminate_backend(pid, 30000) from pg_stat_activity where datname = current_database() and query like 'listen %';
     update users set active = false where id = '${leaver.id}'`);
@@ -73,7 +76,8 @@ it("runs with an owner that is no superuser, and a login role with no rights of 
   // Roles belong to a cluster, so only a new one shows that this owner can make them.
   const cluster = await startCluster(["fsync=off"]);
   onTestFinished(cluster.remove);
-  const urlOf = (role, database = "books") => `${cluster.url.replace("postgres@", `${role}@`)}/${database}`;
+  const urlOf = (role, database = "books") =>
+    `${cluster.url.replace("postgres@", `${role}@`)}/${database}`;
   const superuser = await connect(urlOf("postgres", "postgres"));
   await superuser.query("create role keeper login createrole; create role service login noinherit");
   await superuser.query("create database books owner keeper");
@@ -94,7 +98,12 @@ it("runs with an owner that is no superuser, and a login role with no rights of 
   expect(await state.sql("select received::int from school_figures")).toEqual([{ received: 2 }]);
 
   const service = await connect(location.url);
-  for (const statement of ["select from shipments", "set role keeper", "create table mine ()", "alter table audit_events disable trigger all"])
+  for (const statement of [
+    "select from shipments",
+    "set role keeper",
+    "create table mine ()",
+    "alter table audit_events disable trigger all",
+  ])
     await expect(service.query(statement), statement).rejects.toMatchObject({ code: "42501" });
   await expect(state.sql("delete from audit_events")).rejects.toMatchObject({ code: "42501" });
 });

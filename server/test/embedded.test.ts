@@ -70,7 +70,9 @@ it("refuses a second process by name, and opens a killed one's folder with its d
   expect(results).toEqual([{ status: "applied" }]);
   await first.stop("SIGKILL");
 
-  expect(await ask(folder, "select label_code as label, current_epoch() as epoch from bundles")).toEqual([{ label, epoch }]);
+  expect(
+    await ask(folder, "select label_code as label, current_epoch() as epoch from bundles"),
+  ).toEqual([{ label, epoch }]);
 });
 
 it("names a busy port", async () => {
@@ -78,14 +80,23 @@ it("names a busy port", async () => {
   onTestFinished(() => void holder.close());
   await once(holder, "listening");
   const { port } = holder.address();
-  const { code, output } = await startCommand(["serve", "--port", `${port}`, "--data", copyOf(original)]).ended;
+  const { code, output } = await startCommand([
+    "serve",
+    "--port",
+    `${port}`,
+    "--data",
+    copyOf(original),
+  ]).ended;
   expect(code).toBe(1);
   expect(output).toContain(`Port ${port} is in use`);
 });
 
 it("refuses a database from a newer release, and lets go of its folder", async () => {
   const folder = copyOf(original);
-  await ask(folder, "insert into schema_migrations select max(position) + 1 from schema_migrations");
+  await ask(
+    folder,
+    "insert into schema_migrations select max(position) + 1 from schema_migrations",
+  );
   await expect(open(folder)).rejects.toThrow("newer release");
   await expect(open(folder)).rejects.toThrow("newer release");
 });

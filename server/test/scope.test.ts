@@ -33,6 +33,8 @@ beforeAll(async () => {
     const resolution = { titleId: title.id, kind: "written_off", remark: "Never found again" };
     await sender.apply(item("resolution", { shipmentId: id, revision: 1, ...resolution }));
   }
+  // From here on it is plain SQL, and the server's own housekeeping must not tidy rows away.
+  await world.server.close();
   // A draft is never committed, but it is the only state in which lines can be added.
   await world.sql(`
     insert into shipments (id, year_id, from_unit_id, to_unit_id, created_by)
@@ -54,9 +56,9 @@ function attempt(role, statement, { person = people[role], inspect = "" } = {}) 
   return world.database.driver.asOwner(async (run) => {
     await run(`savepoint attempt; set local role ${role === "owner" ? "none" : `tracker_${role}`};
       set local tracker.user_id = '${person?.id ?? ""}'; set local tracker.unit_id = '${person?.unit.id ?? ""}'`);
-    const outcome = await run(inspect ? `${statement}; set local role none; ${inspect}` : statement).catch(
-      (error) => error.code,
-    );
+    const outcome = await run(
+      inspect ? `${statement}; set local role none; ${inspect}` : statement,
+    ).catch((error) => error.code);
     await run("rollback to attempt");
     return outcome;
   });
@@ -71,7 +73,9 @@ it("has a rule for every table, view and role, and row-level security on every t
   expect(await catalogue(`${relations} and not relrowsecurity`)).toEqual([]);
   const roles = `select substr(rolname, 9) as value from pg_roles where starts_with(rolname, 'tracker_')`;
   expect(await catalogue(roles)).toEqual(ROLES);
-  expect(await catalogue(`${roles} and (rolsuper or rolbypassrls or rolcanlogin or rolinherit)`)).toEqual([]);
+  expect(
+    await catalogue(`${roles} and (rolsuper or rolbypassrls or rolcanlogin or rolinherit)`),
+  ).toEqual([]);
 });
 
 describe.each(Object.entries(SCOPE_RULES))("%s", (table, rules) => {
@@ -119,7 +123,9 @@ describe.each(Object.entries(SCOPE_RULES))("%s", (table, rules) => {
   // Policies are checked before keys, so a copy of a row that the role may write fails only as a duplicate.
   it.each(ROLES)("%s inserts only within its scope, and in its own name", async (role) => {
     const author = columns.find((column) => AUTHOR_COLUMNS.includes(column));
-    const rows = await world.sql(`select ${key} as value, to_json(t) as copy from ${table} t limit 60`);
+    const rows = await world.sql(
+      `select ${key} as value, to_json(t) as copy from ${table} t limit 60`,
+    );
     async function insertable(authorId) {
       const passed = [];
       for (const row of rows) {
@@ -140,7 +146,9 @@ describe.each(Object.entries(SCOPE_RULES))("%s", (table, rules) => {
 
   it.each(ROLES)("%s updates and deletes only within its scope", async (role) => {
     if (rules.update?.[role]) {
-      expect(await touchedBy(role, `update ${table} set ${rules.change}`)).toEqual(await allowed("update", role));
+      expect(await touchedBy(role, `update ${table} set ${rules.change}`)).toEqual(
+        await allowed("update", role),
+      );
     } else {
       for (const column of columns)
         expect(await attempt(role, `update ${table} set ${column} = default`), column).toBe(DENIED);
@@ -152,18 +160,29 @@ describe.each(Object.entries(SCOPE_RULES))("%s", (table, rules) => {
   });
 });
 
-it.each(ROLES)("%s cannot move a row into another scope, or change what was dispatched", async (role) => {
-  for (const [table, columns] of Object.entries({
-    shipments: ["id", "block_id", "school_id", "from_unit_id", "to_unit_id", "year_id", "created_by"],
-    shipment_lines: ["shipment_id", "title_id", "expected_qty"],
-    counting_spells: ["shipment_id", "by_user"],
-    allocations: ["school_id"],
-    units: ["id", "kind"],
-  })) {
-    for (const column of columns)
-      expect(await attempt(role, `update ${table} set ${column} = default`), column).toBe(DENIED);
-  }
-});
+it.each(ROLES)(
+  "%s cannot move a row into another scope, or change what was dispatched",
+  async (role) => {
+    for (const [table, columns] of Object.entries({
+      shipments: [
+        "id",
+        "block_id",
+        "school_id",
+        "from_unit_id",
+        "to_unit_id",
+        "year_id",
+        "created_by",
+      ],
+      shipment_lines: ["shipment_id", "title_id", "expected_qty"],
+      counting_spells: ["shipment_id", "by_user"],
+      allocations: ["school_id"],
+      units: ["id", "kind"],
+    })) {
+      for (const column of columns)
+        expect(await attempt(role, `update ${table} set ${column} = default`), column).toBe(DENIED);
+    }
+  },
+);
 
 it("shows no shipment to a role that names no unit, and no password's hash to an admin", async () => {
   for (const role of ["block_official", "school_staff"])
@@ -178,7 +197,11 @@ it("refuses a query that forgets to take a role", async () => {
 });
 
 it.each([...ROLES, "owner"])("%s cannot edit, delete or truncate the audit trail", async (role) => {
-  for (const statement of ["update audit_events set action = 'create'", "delete from audit_events", "truncate audit_events"])
+  for (const statement of [
+    "update audit_events set action = 'create'",
+    "delete from audit_events",
+    "truncate audit_events",
+  ])
     expect(await attempt(role, statement), statement).toBe(DENIED);
 });
 
@@ -190,9 +213,13 @@ describe("functions with the owner's rights", () => {
         select name from unnest('{${ROLES}}'::text[]) name where has_function_privilege('tracker_' || name, p.oid, 'execute')
       ) as callers ${definers}`);
     const callable = functions.filter(({ callers }) => callers.length);
-    expect(Object.fromEntries(callable.map(({ proname, callers }) => [proname, callers]))).toEqual(DEFINER_CALLERS);
+    expect(Object.fromEntries(callable.map(({ proname, callers }) => [proname, callers]))).toEqual(
+      DEFINER_CALLERS,
+    );
     expect(
-      await catalogue(`select proname as value ${definers} and ('search_path=public, pg_temp' = any (proconfig)) is not true`),
+      await catalogue(
+        `select proname as value ${definers} and ('search_path=public, pg_temp' = any (proconfig)) is not true`,
+      ),
     ).toEqual([]);
   });
 
@@ -202,7 +229,10 @@ describe("functions with the owner's rights", () => {
     const askedBy = (person) => attempt(person.role, parties, { person });
     for (const person of [admin, official, teacher]) {
       expect(await askedBy(person)).toEqual([
-        { sender: "North Depot", people: { [official.id]: official.displayName, [teacher.id]: teacher.displayName } },
+        {
+          sender: "North Depot",
+          people: { [official.id]: official.displayName, [teacher.id]: teacher.displayName },
+        },
       ]);
     }
     for (const person of [otherOfficial, neighbourTeacher])
@@ -210,7 +240,8 @@ describe("functions with the owner's rights", () => {
   });
 
   it("tell only the sending depot what went to a school that is now in another block", async () => {
-    const askedBy = (person) => attempt(person.role, "select copies::int from copies_sent_to_moved_schools()", { person });
+    const askedBy = (person) =>
+      attempt(person.role, "select copies::int from copies_sent_to_moved_schools()", { person });
     expect(await askedBy(world.official)).toEqual([{ copies: 9 }]);
     expect(await askedBy(world.otherOfficial)).toEqual([]);
   });

@@ -8,7 +8,12 @@ import { openWorld, YEAR, type World } from "./support/world";
 // A column is an actor, in this order. A cell is a refusal's code, or the status that the action leaves:
 // T in transit, R received, D received with discrepancy, C cancelled; "late" is a scan kept but not counted.
 const ACTORS = ["admin", "otherAdmin", "official", "otherOfficial", "teacher", "neighbourTeacher"];
-const STATUS_OF_CELL = { T: "in_transit", R: "received", D: "received_discrepancy", C: "cancelled" };
+const STATUS_OF_CELL = {
+  T: "in_transit",
+  R: "received",
+  D: "received_discrepancy",
+  C: "cancelled",
+};
 
 const TO_DEPOT = `
   dispatched            count    403 403 T    403 403 403
@@ -80,14 +85,21 @@ const MAKING = `
   dispatch  school     403 403 ok  403 403 403
   labels    title      ok  ok  ok  ok  403 403`;
 
-const rowsOf = (table) => table.trim().split("\n").map((line) => line.trim().split(/ +/));
+const rowsOf = (table) =>
+  table
+    .trim()
+    .split("\n")
+    .map((line) => line.trim().split(/ +/));
 
 let world: World;
 let people, title;
 beforeAll(async () => {
   world = await openWorld();
   [title] = world.titles;
-  people = { ...world, otherAdmin: await world.addUser(await world.addUnit("state_warehouse", "East Warehouse")) };
+  people = {
+    ...world,
+    otherAdmin: await world.addUser(await world.addUnit("state_warehouse", "East Warehouse")),
+  };
 });
 afterAll(() => world.close());
 
@@ -98,19 +110,23 @@ const ITEMS = {
   pickup: (shipmentId) => item("pickup", { shipmentId }),
   cancel: (shipmentId) => item("cancel", { shipmentId }),
   reopen: (shipmentId) => item("reopen", { shipmentId, revision: 1, remark }),
-  resolve: (shipmentId) => item("resolution", { shipmentId, revision: 1, titleId: title.id, kind: "written_off", remark }),
+  resolve: (shipmentId) =>
+    item("resolution", { shipmentId, revision: 1, titleId: title.id, kind: "written_off", remark }),
 };
 
 /** Every change writes an audit row, or at least stamps its shipment. */
 const fingerprint = () =>
-  world.sql(`select (select max(id) from audit_events)::text as audit, (select max(tx::text::bigint) from shipments)::text as stamp`);
+  world.sql(
+    `select (select max(id) from audit_events)::text as audit, (select max(tx::text::bigint) from shipments)::text as stamp`,
+  );
 
 async function expectNoChange(actor, entry, answer) {
   const before = await fingerprint();
   expect(await people[actor].push(entry), actor).toMatchObject([answer]);
   expect(await fingerprint(), actor).toEqual(before);
 }
-const expectRefusal = (actor, entry, code) => expectNoChange(actor, entry, { status: "rejected", code: Number(code) });
+const expectRefusal = (actor, entry, code) =>
+  expectNoChange(actor, entry, { status: "rejected", code: Number(code) });
 
 describe.each([
   ["warehouse to depot", TO_DEPOT, "admin", "official"],
@@ -140,7 +156,9 @@ describe.each([
       await people[actor].apply(ITEMS[action](before.id));
       const after = await world.consignment(before.id);
       expect(after.status, actor).toBe(cell === "late" ? status : STATUS_OF_CELL[cell]);
-      expect(after.lines[0].scanned - before.lines[0].scanned).toBe(action === "count" && cell !== "late" ? 1 : 0);
+      expect(after.lines[0].scanned - before.lines[0].scanned).toBe(
+        action === "count" && cell !== "late" ? 1 : 0,
+      );
       expect(after.counting.some((spell) => spell.late)).toBe(cell === "late");
       expect(after.resolutions).toHaveLength(action === "resolve" ? 1 : 0);
       expect(after.revision).toBe(action === "reopen" ? 2 : 1);
@@ -149,10 +167,16 @@ describe.each([
   });
 });
 
-it.each(Object.keys(ITEMS))("while the draft is still on its sender's phone, %s waits", async (action) => {
-  for (const actor of ACTORS)
-    await expectNoChange(actor, ITEMS[action](randomUUID()), { status: "later", cause: "waiting" });
-});
+it.each(Object.keys(ITEMS))(
+  "while the draft is still on its sender's phone, %s waits",
+  async (action) => {
+    for (const actor of ACTORS)
+      await expectNoChange(actor, ITEMS[action](randomUUID()), {
+        status: "later",
+        cause: "waiting",
+      });
+  },
+);
 
 it.each(rowsOf(MAKING))("%s for a %s", async (action, target, ...cells) => {
   const destination = { ...world, school: world.teacher.unit }[target];
@@ -160,7 +184,12 @@ it.each(rowsOf(MAKING))("%s for a %s", async (action, target, ...cells) => {
     const entry =
       action === "dispatch"
         ? dispatchItem(destination, [[title, 10]])
-        : item("labels", { yearId: YEAR, titleId: title.id, copies: 10, labels: [makeLabel(randomBytes)] });
+        : item("labels", {
+            yearId: YEAR,
+            titleId: title.id,
+            copies: 10,
+            labels: [makeLabel(randomBytes)],
+          });
     if (cells[column] === "ok") await people[actor].apply(entry);
     else await expectRefusal(actor, entry, cells[column]);
   }

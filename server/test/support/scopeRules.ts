@@ -12,7 +12,11 @@ const everyone = { state_admin: ALL, block_official: ALL, school_staff: ALL };
 const admin = { state_admin: ALL };
 const signIn = { sign_in: ALL };
 const shipments = { ...admin, block_official: TO_BLOCK, school_staff: TO_HERE };
-const parts = { ...admin, block_official: ofShipments(TO_BLOCK), school_staff: ofShipments(TO_HERE) };
+const parts = {
+  ...admin,
+  block_official: ofShipments(TO_BLOCK),
+  school_staff: ofShipments(TO_HERE),
+};
 const receiver = { block_official: ofShipments(TO_HERE), school_staff: ofShipments(TO_HERE) };
 const drafts = {
   state_admin: ofShipments("status = 'draft'"),
@@ -23,17 +27,34 @@ const ownSchools = {
   block_official: `school_id in ${OWN_SCHOOLS}`,
   school_staff: "school_id = HERE",
 };
-const ownAnswers = Object.fromEntries(Object.keys(everyone).map((role) => [role, "author_id = ME"]));
+const ownAnswers = Object.fromEntries(
+  Object.keys(everyone).map((role) => [role, "author_id = ME"]),
+);
 const keptByAdmin = (change) => ({ insert: admin, update: admin, change });
-const keptBySignIn = (change) => ({ read: signIn, insert: signIn, update: signIn, delete: signIn, change });
+const keptBySignIn = (change) => ({
+  read: signIn,
+  insert: signIn,
+  update: signIn,
+  delete: signIn,
+  change,
+});
 
 /** `change` reads no column, so that the read policies cannot hide a gap in the update policies. */
 export const SCOPE_RULES = {
   academic_years: { read: everyone, ...keptByAdmin("ends_on = '2099-01-01'") },
   titles: { read: everyone, ...keptByAdmin("pages = 1") },
-  bundles: { read: everyone, ...keptByAdmin("copies = 1"), insert: { ...admin, block_official: ALL } },
+  bundles: {
+    read: everyone,
+    ...keptByAdmin("copies = 1"),
+    insert: { ...admin, block_official: ALL },
+  },
   units: {
-    read: { ...admin, ...signIn, block_official: "HERE in (id, parent_id)", school_staff: "id = HERE" },
+    read: {
+      ...admin,
+      ...signIn,
+      block_official: "HERE in (id, parent_id)",
+      school_staff: "id = HERE",
+    },
     ...keptByAdmin("active = true"),
   },
   users: {
@@ -51,7 +72,12 @@ export const SCOPE_RULES = {
     update: shipments,
     change: "updated_at = now()",
   },
-  shipment_lines: { read: parts, insert: drafts, update: { ...admin, ...receiver }, change: "remark = ''" },
+  shipment_lines: {
+    read: parts,
+    insert: drafts,
+    update: { ...admin, ...receiver },
+    change: "remark = ''",
+  },
   shipment_bundles: { read: parts, insert: drafts },
   scan_events: { read: parts, insert: receiver },
   counting_spells: {
@@ -77,7 +103,11 @@ export const SCOPE_RULES = {
   sign_in_guesses: keptBySignIn("count = 0"),
   sign_in_keys: { read: signIn, insert: signIn },
   passwords: { read: { ...admin, ...signIn }, insert: signIn, update: signIn, change: "hash = ''" },
-  activation_codes: { read: { ...admin, ...signIn }, ...keptByAdmin("code_hash = ''"), delete: signIn },
+  activation_codes: {
+    read: { ...admin, ...signIn },
+    ...keptByAdmin("code_hash = ''"),
+    delete: signIn,
+  },
 };
 
 const APP_ROLES = ["block_official", "school_staff", "state_admin"];
