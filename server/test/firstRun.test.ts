@@ -49,7 +49,11 @@ test("docs/admin.md leads from an empty database to a first receipt", async () =
   const server = spawn(process.execPath, command(["serve", "--port", "0"]), options);
   const exited = once(server, "exit");
   onTestFinished(async () => void (server.kill(), await exited));
-  const [origin] = /http\S+/.exec(String(await once(server.stdout, "data")));
+  let printed = "";
+  server.stdout.on("data", (text) => (printed += text));
+  const address = () => /Listening on (\S+)\n/.exec(printed)?.[1];
+  await expect.poll(address, { timeout: 60_000 }).toBeDefined();
+  const origin = address();
 
   async function activate(subject, code) {
     const client = signInClient(origin);
