@@ -93,8 +93,8 @@ export function refuseAction(
   return problem ? conflict(problem) : null;
 }
 
-export const mayAct = (action: Action, actor: Actor, consignment: FlowState): boolean =>
-  refuseAction(action, actor, consignment) === null;
+export const mayAct = (...check: Parameters<typeof refuseAction>): boolean =>
+  refuseAction(...check) === null;
 
 /** Where each action leaves a consignment. A receipt's status comes from `statusAfterReceipt`. */
 export const STATUS_AFTER = {

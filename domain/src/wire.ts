@@ -49,6 +49,13 @@ export const notRegisteredSchema = problemSchema.extend({ subject: z.string() })
 
 export const pushRequestSchema = z.object({
   deviceId: idSchema,
+  epoch: z
+    .string()
+    .max(100)
+    .optional()
+    .describe(
+      "The epoch that the phone last saw. If it has changed, nothing is applied, so that the phone can first send again what a restore may have lost.",
+    ),
   // Each item is checked by itself, so that a bad one never fails its batch.
   items: z.array(z.unknown()).max(MAX_PUSH_ITEMS, `must be at most ${MAX_PUSH_ITEMS} in a request`),
 });

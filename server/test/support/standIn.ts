@@ -9,20 +9,43 @@ export interface Switches {
   offline: boolean;
   /** Does the work, then drops the connection in place of the answer. */
   loseAnswers: boolean;
-  /** Refuses every sync request with this HTTP status. */
-  rejectWith: number | null;
+  /** Fails every sync request with this HTTP status. */
+  failWith: number | null;
+  /** Rejects every pushed item with this code. */
+  rejectWith: 403 | 409 | 422 | null;
 }
 
 /** The real server on loopback, behind switches that play a bad network. It has no endpoints of its own. */
 export async function startStandIn(database: Database, options: Partial<ServerOptions> = {}) {
-  const switches: Switches = { latencyMs: 0, offline: false, loseAnswers: false, rejectWith: null };
+  const switches: Switches = {
+    latencyMs: 0,
+    offline: false,
+    loseAnswers: false,
+    failWith: null,
+    rejectWith: null,
+  };
   const server = await buildServer({ database, ...options });
+  server.addHook("preSerialization", async (request, _reply, answer) => {
+    if (!switches.rejectWith || request.url !== "/sync/push") return answer;
+    const rejection = {
+      status: "rejected",
+      code: switches.rejectWith,
+      message: "Rejected by the stand-in.",
+    };
+    return { ...answer, results: heldBack.get(request).map(() => rejection) };
+  });
+  // The items are taken out of the request, so that the server applies none of them.
+  const heldBack = new WeakMap();
+  server.addHook("preHandler", async (request) => {
+    if (switches.rejectWith && request.url === "/sync/push")
+      heldBack.set(request, request.body.items.splice(0));
+  });
   const [serve] = server.server.listeners("request");
   server.server.removeAllListeners("request").on("request", async (request, response) => {
     if (switches.offline) return request.socket.destroy();
     if (switches.latencyMs) await sleep(switches.latencyMs);
-    if (switches.rejectWith && request.url.startsWith("/sync/")) {
-      response.writeHead(switches.rejectWith, { "content-type": "application/json" });
+    if (switches.failWith && request.url.startsWith("/sync/")) {
+      response.writeHead(switches.failWith, { "content-type": "application/json" });
       return response.end(JSON.stringify({ message: "Refused by the stand-in." }));
     }
     if (switches.loseAnswers) response.writeHead = () => response.destroy();

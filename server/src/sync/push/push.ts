@@ -12,7 +12,7 @@ import {
 } from "@textbook-tracker/domain";
 import { sql } from "drizzle-orm";
 import { queryOne, sqlStateOf, type Database } from "../../db/database";
-import { rejected } from "./handler";
+import { rejected, waiting } from "./handler";
 import { applyRun, sharesRun } from "./run";
 
 const NOT_STORED: Deferral = {
@@ -33,13 +33,19 @@ interface Entry {
 export async function push(
   database: Database,
   user: User,
-  { deviceId, items }: PushRequest,
+  { deviceId, items, epoch: expectedEpoch }: PushRequest,
   onFailure: (error: unknown) => void,
 ): Promise<PushResponse> {
   // Read first: if the database is restored mid-push, the phone must take all of it for unconfirmed.
   const { epoch } = await database.asUser(user, (tx) =>
     queryOne<{ epoch: string }>(tx, sql`select current_epoch() as epoch`),
   );
+  if (expectedEpoch && expectedEpoch !== epoch) {
+    const restored = waiting(
+      "The server was restored from a backup. Earlier entries must be sent again first.",
+    );
+    return { epoch, results: items.map(() => restored) };
+  }
   const results = new Array<Answer>(items.length);
   const held = new HeldItems<Deferral>();
 

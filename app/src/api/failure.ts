@@ -1,0 +1,23 @@
+import { problemSchema } from "@textbook-tracker/domain";
+import { isAxiosError } from "axios";
+import { RequestFailure } from "../sync/ports";
+
+/** Sorts a failed request by what can be done about it. */
+export function failureOf(error: unknown): RequestFailure {
+  if (error instanceof RequestFailure) return error;
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (!response) {
+    const isTimeout =
+      isAxiosError(error) && ["ECONNABORTED", "ETIMEDOUT"].includes(error.code ?? "");
+    return new RequestFailure(isTimeout ? "timeout" : "unreachable", "The server did not answer.");
+  }
+  const { status, data } = response;
+  const message = problemSchema.safeParse(data).data?.message;
+  const failure = (kind: RequestFailure["kind"]): RequestFailure =>
+    new RequestFailure(kind, message ?? `HTTP ${status}`, status, data);
+  if (status === 413) return failure("too_large");
+  if (status === 429 || status >= 500) return failure("server");
+  // Not the API's answer: a Wi-Fi login page must not end a session.
+  if (message === undefined) return failure("unreachable");
+  return failure(status === 401 ? "unauthorized" : "refused");
+}

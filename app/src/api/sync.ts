@@ -1,0 +1,52 @@
+import {
+  pullResponseSchema,
+  pushResponseSchema,
+  type PullResponse,
+} from "@textbook-tracker/domain";
+import { gzipSync, strToU8 } from "fflate";
+import { RequestFailure, type SyncApi } from "../sync/ports";
+import { client } from "./client";
+import { failureOf } from "./failure";
+
+// Enough to know the API's answer from a Wi-Fi login page, without walking 10,000 rows.
+const pageEnvelope = pullResponseSchema.pick({
+  cursor: true,
+  more: true,
+  reset: true,
+  epoch: true,
+  user: true,
+});
+const notTheApi = (): RequestFailure =>
+  new RequestFailure("unreachable", "Something other than the server answered.");
+
+function fail(error: unknown): never {
+  throw failureOf(error);
+}
+
+/** Carries its own token, so that an outbox can never be sent under the next user's. */
+export function syncApi(token: string, baseURL = client.defaults.baseURL): SyncApi {
+  const Authorization = `Bearer ${token}`;
+  return {
+    async push(request) {
+      const body = gzipSync(strToU8(JSON.stringify(request)), { level: 4 });
+      const headers = {
+        Authorization,
+        "Content-Type": "application/json",
+        "Content-Encoding": "gzip",
+      };
+      const { data } = await client
+        .post<unknown>("/sync/push", body, { baseURL, headers })
+        .catch(fail);
+      const response = pushResponseSchema.safeParse(data).data;
+      if (response?.results.length !== request.items.length) throw notTheApi();
+      return response;
+    },
+    async pull(params) {
+      const { data } = await client
+        .get<PullResponse>("/sync/pull", { baseURL, params, headers: { Authorization } })
+        .catch(fail);
+      if (!pageEnvelope.safeParse(data).success) throw notTheApi();
+      return data;
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { useMemo, type ReactElement } from "react";
+import { strings } from "../constants/strings";
+import { useDirectory, useYearId } from "../hooks/useRecords";
+import { chooseYear } from "../state/sync";
+import { Picker } from "./UI";
+
+export function YearPicker(): ReactElement {
+  const { years } = useDirectory();
+  const options = useMemo(() => years.map(({ id }) => ({ value: id, label: id })), [years]);
+  return (
+    <Picker
+      appearance="pill"
+      label={strings.home.year}
+      options={options}
+      value={useYearId() || null}
+      onChange={chooseYear}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ItemKind } from "@textbook-tracker/domain";
+import { formatCount } from "../../utils/format";
+
+const entries = (count: number): string =>
+  `${formatCount(count)} ${count === 1 ? "entry" : "entries"}`;
+
+export const sync = {
+  title: "Sync",
+  entries,
+  offline: "You are offline. Your work is saved on this phone, and is sent when there is a signal.",
+  unreachable: "The server cannot be reached. Check the signal and try again.",
+  serverTrouble: "The server is having trouble. Try again shortly.",
+  notSaved:
+    "Not saved, and not counted: this phone's storage is full. Free some space and try again.",
+  storageFull:
+    "This phone's storage is full, so the latest records will be gone if the app closes. Free some space.",
+  needsAttention: "Needs attention",
+  allSent: "All sent",
+  syncing: "Syncing",
+  waitingCount: (count: number): string => `${formatCount(count)} to send`,
+  rejectedCount: (count: number): string => `${formatCount(count)} not applied`,
+  lastSynced: (ago: string): string => `Last synced ${ago}`,
+  neverSynced: "Not synced yet",
+  syncNow: "Sync now",
+  waiting: "Waiting to be sent",
+  notApplied: "Not applied",
+  dismiss: "Dismiss",
+  open: "Open consignment",
+  nothingWaiting: "Everything on this phone has reached the server",
+  consignment: (number: string): string => `Consignment ${number}`,
+  scans: (count: number): string => `${formatCount(count)} ${count === 1 ? "scan" : "scans"}`,
+  kinds: {
+    scan: "Scan",
+    dispatch: "Dispatch",
+    labels: "New labels",
+    receipt: "Receipt",
+    pickup: "Pick-up",
+    cancel: "Cancellation",
+    reopen: "Reopening",
+    resolution: "Resolution",
+  } satisfies Record<ItemKind, string>,
+  stillSafe: "It is still safe on this phone. Move to a better signal and press Retry.",
+  contactBlockOffice: "This has waited for over a week. Contact your block office.",
+  yours: (accepted: number): string => `This phone accepted ${formatCount(accepted)}`,
+  theirs: (accepted: number): string => `The receipt in force accepted ${formatCount(accepted)}`,
+  offlineUntil: (when: string): string => `Works without a signal until ${when}`,
+  catalogue: (labels: number, total: number): string =>
+    `${formatCount(labels)} of ${formatCount(total)} bundle labels are on this phone`,
+  colleague: (name: string, count: number): string =>
+    `${name} has ${entries(count)} on this phone that will be sent when they sign in. Do not count those books again.`,
+};

@@ -1,0 +1,43 @@
+import type { User } from "@textbook-tracker/domain";
+import { createContext, use, useMemo } from "react";
+import { useSync } from "../state/sync";
+import { useYear } from "../state/year";
+import { Counter } from "../sync/counter";
+import type { ConsignmentView, Directory } from "../sync/records";
+import type { Workspace } from "../sync/workspace";
+
+export const WorkspaceContext = createContext<Workspace | null>(null);
+
+export function useWorkspace(): Workspace {
+  const workspace = use(WorkspaceContext);
+  if (!workspace) throw new Error("This screen is for a signed-in user.");
+  return workspace;
+}
+
+/** Renders again when the selected value changes, so the selector must not build a new object. */
+export function useFromWorkspace<Value>(select: (workspace: Workspace) => Value): Value {
+  const workspace = useWorkspace();
+  return useSync(() => select(workspace));
+}
+
+export const useUser = (): User => useWorkspace().user;
+
+export const useDirectory = (): Directory => useFromWorkspace(({ records }) => records.directory);
+
+export const useConsignment = (id: string): ConsignmentView | undefined =>
+  useFromWorkspace(({ records }) => records.consignment(id));
+
+/** Of every cached year, in no particular order. */
+export const useConsignments = (): readonly ConsignmentView[] =>
+  useFromWorkspace(({ records }) => records.consignments);
+
+/** The chosen academic year, or the current one. Empty until the first sync. */
+export function useYearId(): string {
+  const current = useDirectory().years.find((year) => year.isCurrent);
+  return useYear((state) => state.chosenYearId) ?? current?.id ?? "";
+}
+
+export function useCounter(shipmentId: string): Counter {
+  const workspace = useWorkspace();
+  return useMemo(() => new Counter(workspace, shipmentId), [workspace, shipmentId]);
+}

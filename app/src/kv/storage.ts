@@ -1,0 +1,27 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { DeviceStorage, StoredPair } from "../sync/ports";
+
+// AsyncStorage's multiGet takes time quadratic in its keys.
+const KEYS_PER_READ = 500;
+
+const keys = async (prefix: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort();
+
+export const storage: DeviceStorage = {
+  keys,
+  get: (key) => AsyncStorage.getItem(key),
+  async entries(prefix) {
+    const wanted = await keys(prefix);
+    const pairs: StoredPair[] = [];
+    for (let start = 0; start < wanted.length; start += KEYS_PER_READ) {
+      for (const [key, value] of await AsyncStorage.multiGet(
+        wanted.slice(start, start + KEYS_PER_READ),
+      )) {
+        if (value !== null) pairs.push([key, value]);
+      }
+    }
+    return pairs;
+  },
+  set: async (pairs) => (pairs.length ? AsyncStorage.multiSet(pairs) : undefined),
+  remove: async (unwanted) => (unwanted.length ? AsyncStorage.multiRemove(unwanted) : undefined),
+};

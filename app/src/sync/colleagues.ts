@@ -1,0 +1,35 @@
+import { subjectOf, type User } from "@textbook-tracker/domain";
+import { areaPrefix, authorPrefix, readEntry } from "./outboxFormat";
+import type { DeviceStorage } from "./ports";
+
+/** Someone else's work that waits on this phone until they sign in again. */
+export interface ColleagueWork {
+  displayName: string;
+  count: number;
+  shipmentIds: string[];
+}
+
+export function rememberAuthor(storage: DeviceStorage, user: User): Promise<void> {
+  return storage.set([[authorPrefix("author", user.id), JSON.stringify(user)]]);
+}
+
+/** Only from the user's own unit, who might otherwise count the same books again. */
+export async function findColleagueWork(
+  storage: DeviceStorage,
+  user: User,
+): Promise<ColleagueWork[]> {
+  const authors = (await storage.entries(areaPrefix("author"))).map(
+    ([, value]) => JSON.parse(value) as User,
+  );
+  const work: ColleagueWork[] = [];
+  for (const { id, displayName, unit } of authors) {
+    if (id === user.id || unit.id !== user.unit.id) continue;
+    const prefix = authorPrefix("outbox", id);
+    const subjects = (await storage.entries(prefix)).map((pair) =>
+      subjectOf(readEntry(prefix, pair).item),
+    );
+    if (subjects.length)
+      work.push({ displayName, count: subjects.length, shipmentIds: [...new Set(subjects)] });
+  }
+  return work;
+}

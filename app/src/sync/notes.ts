@@ -1,0 +1,31 @@
+import type { DeliveryNote } from "@textbook-tracker/domain";
+import type { DeviceStorage } from "./ports";
+
+/** Delivery notes that were scanned at one school, each standing in for a consignment until the real one is pulled. */
+export class Notes {
+  readonly byShipment = new Map<string, DeliveryNote>();
+  private readonly prefix: string;
+
+  constructor(
+    private readonly storage: DeviceStorage,
+    unitId: string,
+  ) {
+    this.prefix = `notes/1/${unitId}/`;
+  }
+
+  async load(): Promise<void> {
+    for (const [key, value] of await this.storage.entries(this.prefix)) {
+      this.byShipment.set(key.slice(this.prefix.length), JSON.parse(value) as DeliveryNote);
+    }
+  }
+
+  async keep(note: DeliveryNote): Promise<void> {
+    await this.storage.set([[this.prefix + note.shipmentId, JSON.stringify(note)]]);
+    this.byShipment.set(note.shipmentId, note);
+  }
+
+  async forget(shipmentIds: string[]): Promise<void> {
+    await this.storage.remove(shipmentIds.map((id) => this.prefix + id));
+    for (const id of shipmentIds) this.byShipment.delete(id);
+  }
+}

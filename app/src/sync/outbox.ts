@@ -1,0 +1,188 @@
+import { subjectOf, type Item } from "@textbook-tracker/domain";
+import { Attempts } from "./attempts";
+import {
+  authorPrefix,
+  entryName,
+  readEntry,
+  writeEntry,
+  type Entry,
+  type Rejection,
+} from "./outboxFormat";
+import { StorageFailure, type DeviceStorage, type StoredPair } from "./ports";
+import { SentLog } from "./sentLog";
+
+/** The entries about one consignment or batch of labels that are applied on top of the server's state. */
+export interface Activity {
+  /** By item id, oldest first. Apart, so that the cost of a new scan does not grow with their number. */
+  scans: Map<string, Entry>;
+  steps: Map<string, Entry>;
+  /** Those that the server has not acknowledged. */
+  unsent: Map<string, Entry>;
+}
+
+const bySequence = (a: Entry, b: Entry): number => a.sequence - b.sequence;
+
+/** One author's work: unsent, acknowledged but not yet pulled, or rejected. It outlives their session. */
+export class Outbox {
+  readonly attempts: Attempts;
+  readonly activities = new Map<string, Activity>();
+  rejections: readonly Rejection[] = [];
+  private readonly unsent = new Map<string, Entry>();
+  private readonly sent: SentLog;
+  private readonly prefix: string;
+  private readonly rejectedPrefix: string;
+  private lastSequence = 0;
+
+  constructor(
+    private readonly storage: DeviceStorage,
+    authorId: string,
+    /** Frees space that can be filled again from the server. */
+    private readonly makeRoom: () => Promise<void>,
+  ) {
+    this.prefix = authorPrefix("outbox", authorId);
+    this.rejectedPrefix = authorPrefix("rejected", authorId);
+    this.sent = new SentLog(storage, authorId);
+    this.attempts = new Attempts(storage, authorId);
+  }
+
+  async load(): Promise<void> {
+    const [waiting, rejected] = await Promise.all([
+      this.storage.entries(this.prefix),
+      this.storage.entries(this.rejectedPrefix),
+      this.sent.load(),
+      this.attempts.load(),
+    ]);
+    this.rejections = rejected.map(([, value]) => JSON.parse(value) as Rejection);
+    this.lastSequence = Math.max(this.sent.lastSequence, this.rejections.at(-1)?.sequence ?? 0);
+    for (const entry of this.sent.unsettled) this.track(entry);
+    for (const pair of waiting) this.trackUnsent(readEntry(this.prefix, pair));
+  }
+
+  get unsentCount(): number {
+    return this.unsent.size;
+  }
+
+  get epoch(): string | undefined {
+    return this.sent.epoch;
+  }
+
+  unsentInOrder(): Entry[] {
+    return [...this.unsent.values()].sort(bySequence);
+  }
+
+  isUnsent(itemId: string): boolean {
+    return this.unsent.has(itemId);
+  }
+
+  /** Resolves once the items are in storage. If it rejects, none of them counts. */
+  async add(items: Item[]): Promise<Entry[]> {
+    const entries = items.map((item) => ({ sequence: ++this.lastSequence, item }));
+    await this.store(entries.map((entry) => writeEntry(this.prefix, entry)));
+    for (const entry of entries) this.trackUnsent(entry);
+    return entries;
+  }
+
+  // Each move writes the new place before it clears the old. A crash in between only sends an item twice.
+
+  acknowledge(entries: Entry[], epoch: string, now: number): Promise<void> {
+    return this.sent.add(entries, epoch, now, (stored) => this.release(stored));
+  }
+
+  async reject(rejections: Rejection[]): Promise<void> {
+    if (rejections.length === 0) return;
+    await this.store(
+      rejections.map((rejection) => [
+        this.rejectedPrefix + entryName(rejection),
+        JSON.stringify(rejection),
+      ]),
+    );
+    const ids = new Set(rejections.map(({ item }) => item.id));
+    this.rejections = [...this.rejections.filter(({ item }) => !ids.has(item.id)), ...rejections];
+    await this.release(rejections);
+    for (const rejection of rejections) this.untrack(rejection);
+  }
+
+  async dismiss(rejections: readonly Rejection[]): Promise<void> {
+    await this.storage.remove(
+      rejections.map((rejection) => this.rejectedPrefix + entryName(rejection)),
+    );
+    const dismissed = new Set(rejections);
+    this.rejections = this.rejections.filter((rejection) => !dismissed.has(rejection));
+  }
+
+  /** Stops applying the acknowledged entries that the pulled state now contains, and gives them. */
+  async settle(isPulled: (entry: Entry) => boolean, now: number): Promise<Entry[]> {
+    const settled = (await this.sent.settle(isPulled, now)).filter(
+      ({ item }) => !this.unsent.has(item.id),
+    );
+    for (const entry of settled) this.untrack(entry);
+    return settled;
+  }
+
+  /** After a restore on the server, whatever it acknowledged before is unsent again. Gives whether there was any. */
+  async resendOlderThan(epoch: string): Promise<boolean> {
+    let isAny = false;
+    await this.sent.recall(epoch, async (entries) => {
+      const recalled = entries.filter(({ item }) => !this.unsent.has(item.id));
+      await this.store(
+        recalled.map((entry) => writeEntry(this.prefix, entry)),
+        [this.makeRoom],
+      );
+      for (const entry of recalled) this.trackUnsent(entry);
+      isAny = true;
+    });
+    return isAny;
+  }
+
+  private async store(
+    pairs: StoredPair[],
+    remedies = [this.makeRoom, () => this.sent.forgetSettled()],
+  ): Promise<void> {
+    try {
+      await this.storage.set(pairs);
+    } catch (cause) {
+      const [remedy, ...others] = remedies;
+      if (remedy)
+        return remedy()
+          .catch(() => undefined)
+          .then(() => this.store(pairs, others));
+      // Part of the write may have gone through, and would count after a restart.
+      await this.storage.remove(pairs.map(([key]) => key)).catch(() => undefined);
+      throw new StorageFailure("The phone's storage refused a write.", { cause });
+    }
+  }
+
+  private async release(entries: Entry[]): Promise<void> {
+    await this.storage.remove(entries.map((entry) => this.prefix + entryName(entry)));
+    for (const { item } of entries) {
+      this.unsent.delete(item.id);
+      this.activities.get(subjectOf(item))?.unsent.delete(item.id);
+    }
+  }
+
+  private track(entry: Entry): Activity {
+    const subject = subjectOf(entry.item);
+    const activity = this.activities.get(subject) ?? {
+      scans: new Map(),
+      steps: new Map(),
+      unsent: new Map(),
+    };
+    this.activities.set(subject, activity);
+    (entry.item.kind === "scan" ? activity.scans : activity.steps).set(entry.item.id, entry);
+    this.lastSequence = Math.max(this.lastSequence, entry.sequence);
+    return activity;
+  }
+
+  private trackUnsent(entry: Entry): void {
+    this.track(entry).unsent.set(entry.item.id, entry);
+    this.unsent.set(entry.item.id, entry);
+  }
+
+  private untrack({ item }: Entry): void {
+    const activity = this.activities.get(subjectOf(item));
+    activity?.scans.delete(item.id);
+    activity?.steps.delete(item.id);
+    if (activity?.scans.size === 0 && activity.steps.size === 0)
+      this.activities.delete(subjectOf(item));
+  }
+}

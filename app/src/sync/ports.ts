@@ -1,0 +1,56 @@
+import type { PullQuery, PullResponse, PushRequest, PushResponse } from "@textbook-tracker/domain";
+
+export type StoredPair = [key: string, value: string];
+
+/** The phone's storage. A write of several pairs is not atomic: a crash may keep only the first few. */
+export interface DeviceStorage {
+  get(key: string): Promise<string | null>;
+  /** Both in key order. */
+  keys(prefix: string): Promise<string[]>;
+  entries(prefix: string): Promise<StoredPair[]>;
+  set(pairs: StoredPair[]): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+}
+
+/** Bound to one user's token. Both reject with a RequestFailure. */
+export interface SyncApi {
+  push(request: PushRequest): Promise<PushResponse>;
+  pull(query: PullQuery): Promise<PullResponse>;
+}
+
+export type FailureKind =
+  /** No answer, or one that is not the API's, such as a Wi-Fi login page. */
+  | "unreachable"
+  | "timeout"
+  | "unauthorized"
+  | "too_large"
+  /** 429 and 5xx: worth trying again. */
+  | "server"
+  /** Any other 4xx. The message is the server's, and can be shown. */
+  | "refused";
+
+export class RequestFailure extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    message: string,
+    readonly status?: number,
+    readonly body?: unknown,
+  ) {
+    super(message);
+  }
+}
+
+/** The phone could not store something, so it did not happen. */
+export class StorageFailure extends Error {}
+
+/** The rules do not allow it. The message says why, in words that can be shown. */
+export class ActionRefused extends Error {}
+
+/** Everything that sync needs of the world outside. */
+export interface Surroundings {
+  storage: DeviceStorage;
+  now: () => number;
+  newId: () => string;
+  /** False only when the phone knows that it has no network. */
+  isOnline: () => boolean;
+}

@@ -1,0 +1,240 @@
+import {
+  isLateScan,
+  isOpen,
+  STATUS_AFTER,
+  unpackBundles,
+  type Bundle,
+  type Consignment,
+  type ItemOf,
+  type ScanEvent,
+  type Title,
+  type Unit,
+  type User,
+  type Year,
+} from "@textbook-tracker/domain";
+import type { Notes } from "./notes";
+import type { Outbox } from "./outbox";
+import type { Entry } from "./outboxFormat";
+import { consignmentOfDispatch, consignmentOfNote, withStatus, withStep } from "./overlay";
+import type { Replica } from "./replica";
+import { ScanLog } from "./scanLog";
+import type { PageEffect } from "./snapshot";
+
+/** A consignment as the phone shows it: the server's last word, with the user's own work on top. */
+export interface ConsignmentView extends Consignment {
+  /** `dispatch`: made on this phone and not yet pulled. `note`: known only from a scanned delivery note. */
+  source: "server" | "dispatch" | "note";
+  /** Scans and steps that the server has not acknowledged. */
+  unsentCount: number;
+  /** The ids of the status events, receipts and resolutions among them. */
+  unsentStepIds: ReadonlySet<string>;
+  isCancelRequested: boolean;
+}
+
+export interface Directory {
+  /** Newest first. */
+  years: Year[];
+  /** The user's own unit, and those that they can dispatch to. */
+  units: ReadonlyMap<string, Unit>;
+  titles: ReadonlyMap<string, Title>;
+}
+
+const byPhoneTime = (a: ScanEvent, b: ScanEvent): number =>
+  Number(a.scannedAt > b.scannedAt) - Number(a.scannedAt < b.scannedAt);
+
+/** Everything that the screens read. Each value keeps its identity until it changes, and is worked out only when asked for. */
+export class Records {
+  private readonly views = new Map<string, ConsignmentView>();
+  private readonly logs = new Map<string, { log: ScanLog; revision: number }>();
+  private readonly manifests = new Map<string, ReadonlyMap<string, Bundle>>();
+  private list: ConsignmentView[] | undefined;
+  private cachedDirectory: Directory | undefined;
+
+  constructor(
+    private readonly user: User,
+    private readonly deviceId: string,
+    private readonly replica: Replica,
+    private readonly outbox: Outbox,
+    private readonly notes: Notes,
+  ) {}
+
+  get directory(): Directory {
+    if (this.cachedDirectory) return this.cachedDirectory;
+    const { years, units, titles } = this.replica.shown.tables;
+    const noted = [...this.notes.byShipment.values()].flatMap((note) =>
+      note.lines.map(({ title }): [string, Title] => [
+        title.id,
+        { ...title, code: "", pages: null, active: true },
+      ]),
+    );
+    return (this.cachedDirectory = {
+      years: [...years.values()].sort((a, b) => b.startsOn.localeCompare(a.startsOn)),
+      units: new Map(units),
+      titles: new Map([...noted, ...titles]),
+    });
+  }
+
+  /** In no particular order. */
+  get consignments(): readonly ConsignmentView[] {
+    this.list ??= [
+      ...new Set([
+        ...this.replica.shown.tables.shipments.keys(),
+        ...this.outbox.activities.keys(),
+        ...this.notes.byShipment.keys(),
+      ]),
+    ].flatMap((id) => this.consignment(id) ?? []);
+    return this.list;
+  }
+
+  consignment(id: string): ConsignmentView | undefined {
+    const known = this.views.get(id);
+    if (known) return known;
+    const [base, source] = this.baseOf(id) ?? [];
+    if (!base || !source) return undefined;
+    const view = this.withOwnSteps(this.withScans(base), source);
+    this.views.set(id, view);
+    return view;
+  }
+
+  /** Also for a consignment that an admin looked up online. */
+  withOwnSteps(base: Consignment, source: ConsignmentView["source"] = "server"): ConsignmentView {
+    const activity = this.outbox.activities.get(base.id);
+    const steps = [...(activity?.steps.values() ?? [])]
+      .sort((a, b) => a.sequence - b.sequence)
+      .map(({ item }) => item);
+    const unsent = steps.filter((item) => this.outbox.isUnsent(item.id));
+    const consignment = steps.reduce(
+      (sofar, item) => withStep(sofar, item, this.user, unsent.includes(item)),
+      base,
+    );
+    const setOff = base.statusEvents.filter((event) => this.outbox.isUnsent(event.id));
+    return {
+      ...consignment,
+      people: { ...consignment.people, [this.user.id]: this.user.displayName },
+      source,
+      unsentCount: activity?.unsent.size ?? 0,
+      unsentStepIds: new Set([...unsent, ...setOff].map((step) => step.id)),
+      isCancelRequested:
+        consignment.status === "dispatched" && unsent.some((item) => item.kind === "cancel"),
+    };
+  }
+
+  /** Only the receiver has single scans, and only until the server closes the consignment. */
+  scanLog(id: string): ScanLog | undefined {
+    const [base] = this.baseOf(id) ?? [];
+    return base && this.logOf(base);
+  }
+
+  /** By label. Empty once the server has closed the consignment, and for a dispatch that has not been pulled. */
+  manifest(id: string): ReadonlyMap<string, Bundle> {
+    let manifest = this.manifests.get(id);
+    if (!manifest) {
+      const { manifests, shipments } = this.replica.shown.tables;
+      const pulled = manifests.get(id);
+      const noted = shipments.has(id) ? undefined : this.notes.byShipment.get(id)?.manifest;
+      manifest = new Map(
+        (pulled ? unpackBundles(pulled) : (noted ?? [])).map((bundle) => [bundle.label, bundle]),
+      );
+      this.manifests.set(id, manifest);
+    }
+    return manifest;
+  }
+
+  /** The dispatch as it was saved on this phone, until a pull contains it. */
+  ownDispatch(id: string): ItemOf<"dispatch"> | undefined {
+    const item = this.outbox.activities.get(id)?.steps.get(id)?.item;
+    return item?.kind === "dispatch" ? item : undefined;
+  }
+
+  entrySaved(subject: string, entry: Entry): void {
+    const kept = this.logs.get(subject);
+    if (kept) kept.log.merge(this.eventOf(entry, kept.revision));
+    this.touch(subject);
+  }
+
+  pageApplied({ directoryChanged, shipmentIds, scans }: PageEffect): void {
+    if (directoryChanged) this.cachedDirectory = undefined;
+    for (const id of shipmentIds) {
+      this.manifests.delete(id);
+      if (!this.replica.shown.isOpen(id)) this.logs.delete(id);
+      this.touch(id);
+    }
+    for (const id of new Set(scans.map((scan) => scan.shipmentId))) {
+      this.logs
+        .get(id)
+        ?.log.merge(scans.filter((scan) => scan.shipmentId === id).sort(byPhoneTime));
+      this.touch(id);
+    }
+  }
+
+  /** The subject's entries changed their state, but none was taken back. */
+  touch(subject: string): void {
+    this.views.delete(subject);
+    this.list = undefined;
+  }
+
+  forgetEverything(): void {
+    for (const cache of [this.views, this.logs, this.manifests]) cache.clear();
+    this.list = undefined;
+    this.cachedDirectory = undefined;
+  }
+
+  private baseOf(id: string): [Consignment, ConsignmentView["source"]] | undefined {
+    const { shipments, units } = this.replica.shown.tables;
+    const pulled = shipments.get(id);
+    if (pulled) return [pulled, "server"];
+    const dispatch = this.ownDispatch(id);
+    const destination = dispatch && units.get(dispatch.payload.toUnitId);
+    if (destination) return [consignmentOfDispatch(dispatch, this.user, destination), "dispatch"];
+    const note = this.notes.byShipment.get(id);
+    return note && [consignmentOfNote(note), "note"];
+  }
+
+  private withScans(base: Consignment): Consignment {
+    const log = this.logOf(base);
+    if (!log) return base;
+    const counted = {
+      ...base,
+      lines: base.lines.map((line) => ({ ...line, ...log.tally.line(line.titleId) })),
+    };
+    const [first] = log.events;
+    if (base.status !== "dispatched" || !first) return counted;
+    return withStatus(
+      counted,
+      STATUS_AFTER.count,
+      { id: first.id, createdAt: first.scannedAt },
+      this.user,
+    );
+  }
+
+  private logOf({ id, status, revision, to }: Consignment): ScanLog | undefined {
+    if (!isOpen(status) || to.id !== this.user.unit.id) return undefined;
+    const kept = this.logs.get(id);
+    if (kept?.revision === revision) return kept.log;
+
+    const pulled = this.replica.shown.scans.get(id) ?? new Map<string, ScanEvent>();
+    const own = [...(this.outbox.activities.get(id)?.scans.values() ?? [])].filter(
+      ({ item }) => !pulled.has(item.id),
+    );
+    const log = new ScanLog();
+    log.merge([...pulled.values()].sort(byPhoneTime));
+    log.merge(own.flatMap((entry) => this.eventOf(entry, revision)));
+    this.logs.set(id, { log, revision });
+    return log;
+  }
+
+  private eventOf({ item }: Entry, revision: number): ScanEvent[] {
+    if (item.kind !== "scan") return [];
+    const late = isLateScan({ status: STATUS_AFTER.count, revision }, item.payload.revision);
+    return [
+      {
+        ...item.payload,
+        id: item.id,
+        scannedBy: this.user.id,
+        scannedAt: item.createdAt,
+        deviceId: this.deviceId,
+        late,
+      },
+    ];
+  }
+}

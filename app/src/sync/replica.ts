@@ -1,0 +1,149 @@
+import {
+  MAX_EXTRA_YEARS,
+  type PullQuery,
+  type PullResponse,
+  type User,
+} from "@textbook-tracker/domain";
+import type { DeviceStorage, StoredPair } from "./ports";
+import { Snapshot, type PageEffect } from "./snapshot";
+
+const ROWS = "replica/1/rows/";
+const BOOKMARK = "replica/1/bookmark";
+
+interface Bookmark {
+  owner: string;
+  /** The copy that pages are added to, and the one that is shown. They differ while a fresh copy is on its way. */
+  filling: number;
+  shown: number;
+  cursor?: string;
+  isMidRound?: boolean;
+  pastYears: string[];
+  syncedAt: number | null;
+}
+
+/** Whose records these are. Any change of it empties the replica. */
+export const scopeOf = (user: User): string => [user.id, user.role, user.unit.id].join(":");
+
+/** The server's records as of the last pull, in memory and in storage. */
+export class Replica {
+  private bookmark: Bookmark;
+  private readonly copies = new Map<number, Snapshot>();
+  /** Writes that storage has yet to take. The stored cursor never gets ahead of them. */
+  private readonly unwritten = new Map<string, unknown>();
+
+  constructor(
+    private readonly storage: DeviceStorage,
+    user: User,
+    private readonly makeRoom: () => Promise<void>,
+  ) {
+    this.bookmark = { owner: scopeOf(user), filling: 0, shown: 0, pastYears: [], syncedAt: null };
+  }
+
+  async load(): Promise<void> {
+    const stored = JSON.parse((await this.storage.get(BOOKMARK)) ?? "null") as Bookmark | null;
+    if (stored?.owner !== this.bookmark.owner) {
+      await this.storage.remove([BOOKMARK]);
+      return this.storage.remove(await this.storage.keys(ROWS));
+    }
+    this.bookmark = stored;
+    for (const [key, value] of await this.storage.entries(ROWS)) {
+      const slash = key.indexOf("/", ROWS.length);
+      const number = Number(key.slice(ROWS.length, slash));
+      if (this.isInUse(number)) this.copy(number).restore(key.slice(slash + 1), JSON.parse(value));
+    }
+    // A crash may have left a copy that is no longer used, or the scans of a closed consignment.
+    await this.removeUnusedCopies();
+    for (const copy of this.copies.values()) {
+      for (const id of [...copy.scans.keys(), ...copy.tables.manifests.keys()])
+        copy.dropCountingIfClosed(id);
+    }
+  }
+
+  get shown(): Snapshot {
+    return this.copy(this.bookmark.shown);
+  }
+
+  get syncedAt(): number | null {
+    return this.bookmark.syncedAt;
+  }
+
+  get isMidRound(): boolean {
+    return this.bookmark.isMidRound === true;
+  }
+
+  get isBehindOnDisk(): boolean {
+    return this.unwritten.size > 0;
+  }
+
+  get nextQuery(): PullQuery {
+    const { cursor, pastYears } = this.bookmark;
+    return { part: "records", since: cursor, years: pastYears.join() || undefined };
+  }
+
+  /** Asks for a past year's records from now on. Gives false if they already come. */
+  includeYear(yearId: string): boolean {
+    if (this.bookmark.pastYears.includes(yearId)) return false;
+    this.bookmark.pastYears = [...this.bookmark.pastYears, yearId].slice(-MAX_EXTRA_YEARS);
+    return true;
+  }
+
+  /** Gives what changed in the shown copy: "everything" when a fresh one takes its place, null while one is on its way. */
+  apply(page: PullResponse, now: number): PageEffect | "everything" | null {
+    const before = this.bookmark.shown;
+    const filling = this.bookmark.filling + (page.reset ? 1 : 0);
+    // The old copy stays in use until the new one is whole, unless there has never been a whole one.
+    const shown = !page.more || this.bookmark.syncedAt === null ? filling : before;
+    this.bookmark = {
+      ...this.bookmark,
+      filling,
+      shown,
+      cursor: page.cursor,
+      isMidRound: page.more,
+      syncedAt: page.more ? this.bookmark.syncedAt : now,
+    };
+    const effect = this.copy(filling).apply(page);
+    if (shown !== before) return "everything";
+    return shown === filling ? effect : null;
+  }
+
+  /** Gives false if storage is full. The records are then still shown, and the writes are tried again next time. */
+  async save(): Promise<boolean> {
+    const write = async (): Promise<boolean> => {
+      const pairs: StoredPair[] = [];
+      const removals: string[] = [];
+      for (const [key, value] of this.unwritten) {
+        if (value === null) removals.push(key);
+        else pairs.push([key, JSON.stringify(value)]);
+      }
+      await this.storage.set([...pairs, [BOOKMARK, JSON.stringify(this.bookmark)]]);
+      await this.storage.remove(removals);
+      this.unwritten.clear();
+      if ([...this.copies.keys()].some((number) => !this.isInUse(number)))
+        await this.removeUnusedCopies();
+      return true;
+    };
+    return write()
+      .catch(() => this.makeRoom().then(write))
+      .catch(() => false);
+  }
+
+  private isInUse(number: number): boolean {
+    return number === this.bookmark.shown || number === this.bookmark.filling;
+  }
+
+  private async removeUnusedCopies(): Promise<void> {
+    const keys = await this.storage.keys(ROWS);
+    await this.storage.remove(
+      keys.filter((key) => !this.isInUse(parseInt(key.slice(ROWS.length), 10))),
+    );
+    for (const number of this.copies.keys()) if (!this.isInUse(number)) this.copies.delete(number);
+  }
+
+  private copy(number: number): Snapshot {
+    const copy =
+      this.copies.get(number) ??
+      new Snapshot((key, value) => this.unwritten.set(`${ROWS}${number}/${key}`, value));
+    this.copies.set(number, copy);
+    return copy;
+  }
+}

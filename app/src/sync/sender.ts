@@ -1,0 +1,126 @@
+import {
+  HeldItems,
+  subjectOf,
+  type Deferral,
+  type Item,
+  type PushResponse,
+} from "@textbook-tracker/domain";
+import type { Outbox } from "./outbox";
+import type { Entry, Rejection } from "./outboxFormat";
+import { RequestFailure, type Surroundings, type SyncApi } from "./ports";
+
+/** In scans, or their equal in bytes. */
+const LARGEST_BATCH = 5000;
+const SMALLEST_BATCH = 50;
+
+function weightOf({ payload }: Item): number {
+  const lines = "lines" in payload ? payload.lines.length : 0;
+  const labels = "labels" in payload ? payload.labels.length : 0;
+  return 1 + (lines + labels) / 4;
+}
+
+/** What changed in the outbox, for whatever shows it. */
+export interface SendObserver {
+  answered(entries: Entry[], rejections: Rejection[]): void;
+  recalled(): void;
+}
+
+/** Sends an outbox to the server, in order, until all of it has an answer. */
+export class Sender {
+  /** Shrinks on a link too slow to carry a batch within the time-out. */
+  private batchWeight = LARGEST_BATCH;
+
+  constructor(
+    private readonly outbox: Outbox,
+    private readonly api: SyncApi,
+    private readonly deviceId: string,
+    private readonly surroundings: Pick<Surroundings, "now" | "isOnline">,
+    private readonly observer: SendObserver,
+  ) {}
+
+  async drain(): Promise<void> {
+    const deferred = new Set<string>();
+    // Whatever is saved meanwhile waits for the next sync, so that steady scanning cannot hold off the pull.
+    const lastSequence = this.outbox.unsentInOrder().at(-1)?.sequence ?? 0;
+    for (let batch; (batch = this.nextBatch(deferred, lastSequence)).length;) {
+      const response = await this.send(batch);
+      if (await this.outbox.resendOlderThan(response.epoch)) this.observer.recalled();
+      else await this.record(batch, response, deferred);
+    }
+  }
+
+  private nextBatch(deferred: Set<string>, lastSequence: number): Entry[] {
+    const held = new HeldItems<true>();
+    const batch: Entry[] = [];
+    let weight = 0;
+    for (const entry of this.outbox.unsentInOrder()) {
+      const { item } = entry;
+      if (entry.sequence > lastSequence || weight >= this.batchWeight) break;
+      if (deferred.has(item.id)) held.hold(item, true);
+      if (held.check(item)) continue;
+      batch.push(entry);
+      weight += weightOf(item);
+      // The server deferred this subject last time, so one item asks for the rest.
+      if (this.outbox.attempts.isHeld(subjectOf(item))) held.hold(item, true);
+    }
+    return batch;
+  }
+
+  private async send(batch: Entry[]): Promise<PushResponse> {
+    try {
+      const response = await this.api.push({
+        deviceId: this.deviceId,
+        epoch: this.outbox.epoch,
+        items: batch.map(({ item }) => item),
+      });
+      this.batchWeight = Math.min(LARGEST_BATCH, this.batchWeight * 1.25);
+      return response;
+    } catch (error) {
+      if (
+        !(error instanceof RequestFailure) ||
+        error.kind === "unauthorized" ||
+        !this.surroundings.isOnline()
+      )
+        throw error;
+      if (error.kind === "timeout" || error.kind === "too_large") {
+        const weight = batch.reduce((sum, { item }) => sum + weightOf(item), 0);
+        this.batchWeight = Math.max(SMALLEST_BATCH, weight / 4);
+      }
+      await this.outbox.attempts.requestFailed(
+        this.outbox.unsentInOrder().at(-1)?.sequence ?? 0,
+        error.kind,
+      );
+      throw error;
+    }
+  }
+
+  private async record(
+    batch: Entry[],
+    { epoch, results }: PushResponse,
+    deferred: Set<string>,
+  ): Promise<void> {
+    const applied: Entry[] = [];
+    const rejections: Rejection[] = [];
+    const deferrals = new Map<string, Deferral | null>();
+    for (const [index, entry] of batch.entries()) {
+      const answer = results[index];
+      const subject = subjectOf(entry.item);
+      if (answer?.status === "applied") applied.push(entry);
+      else if (answer?.status === "rejected")
+        rejections.push({ ...entry, refusal: { code: answer.code, message: answer.message } });
+      else deferred.add(entry.item.id);
+      deferrals.set(
+        subject,
+        deferrals.get(subject) ?? (answer?.status === "later" ? answer : null),
+      );
+    }
+    const now = this.surroundings.now();
+    try {
+      await this.outbox.attempts.answered(deferrals, now);
+      await this.outbox.acknowledge(applied, epoch, now);
+      await this.outbox.reject(rejections);
+    } finally {
+      this.observer.answered(batch, rejections);
+    }
+  }
+}

@@ -1,0 +1,129 @@
+import {
+  authorPrefix,
+  batchName,
+  readBatch,
+  readBatchName,
+  writeBatches,
+  type BatchLabel,
+  type Entry,
+} from "./outboxFormat";
+import type { DeviceStorage } from "./ports";
+
+const KEEP_FOR_MS = 30 * 24 * 3_600_000;
+
+interface Batch extends BatchLabel {
+  /** Held in memory until a pull contains them. */
+  entries?: Entry[];
+}
+
+/** What the server has acknowledged. It is kept for 30 days, to be sent again if the server is restored from a backup. */
+export class SentLog {
+  private batches: Batch[] = [];
+  /** The number of the last batch that a stored pull contains. */
+  private settledThrough = 0;
+  private readonly prefix: string;
+  private readonly settledKey: string;
+
+  constructor(
+    private readonly storage: DeviceStorage,
+    authorId: string,
+  ) {
+    this.prefix = authorPrefix("sent", authorId);
+    this.settledKey = `${authorPrefix("delivery", authorId)}settled`;
+  }
+
+  async load(): Promise<void> {
+    this.settledThrough = Number(await this.storage.get(this.settledKey));
+    this.batches = (await this.storage.keys(this.prefix)).map((key) =>
+      readBatchName(key.slice(this.prefix.length)),
+    );
+    for (const batch of this.batches) {
+      if (batch.number > this.settledThrough) batch.entries = await this.read(batch);
+    }
+  }
+
+  get unsettled(): Entry[] {
+    return this.batches.flatMap((batch) => batch.entries ?? []);
+  }
+
+  get lastSequence(): number {
+    return this.batches.reduce((last, batch) => Math.max(last, batch.lastSequence), 0);
+  }
+
+  /** The epoch of the oldest acknowledgement that is kept. */
+  get epoch(): string | undefined {
+    return this.batches[0]?.epoch;
+  }
+
+  /** `onStored` runs after each batch, so that its entries can free their own space before the next. */
+  async add(
+    entries: Entry[],
+    epoch: string,
+    sentAt: number,
+    onStored: (stored: Entry[]) => Promise<void>,
+  ): Promise<void> {
+    for (const { entries: stored, value } of writeBatches(entries)) {
+      const number = Math.max(this.settledThrough, this.batches.at(-1)?.number ?? 0) + 1;
+      const batch = {
+        number,
+        epoch,
+        sentAt,
+        lastSequence: stored.at(-1)?.sequence ?? 0,
+        entries: stored,
+      };
+      const write = (): Promise<void> => this.storage.set([[this.keyOf(batch), value]]);
+      const fits = await write().then(
+        () => true,
+        () => false,
+      );
+      this.batches.push(batch);
+      await onStored(stored);
+      // On a full phone there is room only once the entries have left the outbox. The server has them either way.
+      if (!fits) await write().catch(() => undefined);
+    }
+  }
+
+  /** Lets go of batches, oldest first, for as long as all their entries pass the test. Gives those entries. */
+  async settle(isPulled: (entry: Entry) => boolean, now: number): Promise<Entry[]> {
+    const unsettled = this.batches.filter((batch) => batch.entries);
+    const firstMissing = unsettled.findIndex((batch) => !batch.entries?.every(isPulled));
+    const settled = firstMissing < 0 ? unsettled : unsettled.slice(0, firstMissing);
+    const entries = settled.flatMap((batch) => batch.entries ?? []);
+    const last = settled.at(-1);
+    if (last) {
+      await this.storage.set([[this.settledKey, String(last.number)]]);
+      this.settledThrough = last.number;
+      for (const batch of settled) delete batch.entries;
+    }
+    await this.forget((batch) => !batch.entries && now - batch.sentAt > KEEP_FOR_MS);
+    return entries;
+  }
+
+  /** Hands back, batch by batch, whatever was acknowledged in another epoch. */
+  async recall(epoch: string, onRecalled: (entries: Entry[]) => Promise<void>): Promise<void> {
+    for (const batch of this.batches.filter((each) => each.epoch !== epoch)) {
+      await onRecalled(batch.entries ?? (await this.read(batch)));
+      await this.forget((each) => each === batch);
+    }
+  }
+
+  /** The last thing to give way when a new scan does not fit. */
+  forgetSettled(): Promise<void> {
+    return this.forget((batch) => !batch.entries);
+  }
+
+  private async forget(isUnwanted: (batch: Batch) => boolean): Promise<void> {
+    const unwanted = new Set(this.batches.filter(isUnwanted));
+    if (unwanted.size === 0) return;
+    await this.storage.remove([...unwanted].map((batch) => this.keyOf(batch)));
+    this.batches = this.batches.filter((batch) => !unwanted.has(batch));
+  }
+
+  private async read(batch: Batch): Promise<Entry[]> {
+    return readBatch(await this.storage.get(this.keyOf(batch)));
+  }
+
+  private keyOf(batch: BatchLabel): string {
+    return this.prefix + batchName(batch);
+  }
+}

@@ -1,0 +1,315 @@
+import {
+  describeIssue,
+  itemSchema,
+  subjectOf,
+  type Bundle,
+  type DeliveryNote,
+  type Item,
+  type ItemKind,
+  type ItemOf,
+  type User,
+} from "@textbook-tracker/domain";
+import type { Standing } from "./attempts";
+import { findColleagueWork, rememberAuthor, type ColleagueWork } from "./colleagues";
+import type { Device } from "./device";
+import { Notes } from "./notes";
+import { Outbox } from "./outbox";
+import type { Entry, Rejection } from "./outboxFormat";
+import { ActionRefused, RequestFailure, StorageFailure, type SyncApi } from "./ports";
+import { takingTurns } from "./queue";
+import { Records } from "./records";
+import { Replica, scopeOf } from "./replica";
+import { Sender } from "./sender";
+import type { Snapshot } from "./snapshot";
+
+/** Give an id to make saving repeatable: a form that keeps its id can never dispatch twice. */
+export type NewItem = {
+  [Kind in ItemKind]: Pick<ItemOf<Kind>, "kind" | "payload"> & { id?: string };
+}[ItemKind];
+
+/** The unsent entries about one consignment or batch of labels. */
+export interface WaitingWork extends Standing {
+  subject: string;
+  scanCount: number;
+  steps: Item[];
+  /** When the oldest was saved, by the phone's clock. */
+  since: string;
+}
+
+export interface WorkspaceEvents {
+  changed?(): void;
+  saved?(items: Item[]): void;
+  rejected?(rejections: Rejection[]): void;
+  /** The server answered, so the session is still good. `user` comes with a pull, and may have a new role or unit. */
+  contact?(user?: User): void;
+}
+
+const bundlesOf = ({ payload: { labels, titleId, copies } }: ItemOf<"labels">): Bundle[] =>
+  labels.map((label) => ({ label, titleId, copies }));
+
+/** One user's records and outbox on this phone, and the exchange of both with the server. */
+export class Workspace {
+  readonly records: Records;
+  colleagueWork: ColleagueWork[] = [];
+  private readonly outbox: Outbox;
+  private readonly replica: Replica;
+  private readonly notes: Notes;
+  private readonly sender: Sender;
+  private readonly savingInTurn = takingTurns();
+  private readonly syncingInTurn = takingTurns();
+  private isClosed = false;
+
+  private constructor(
+    readonly device: Device,
+    readonly user: User,
+    private readonly api: SyncApi,
+    private readonly events: WorkspaceEvents,
+  ) {
+    const makeRoom = (): Promise<void> => device.catalogue.giveWay();
+    this.outbox = new Outbox(device.storage, user.id, makeRoom);
+    this.replica = new Replica(device.storage, user, makeRoom);
+    this.notes = new Notes(device.storage, user.unit.id);
+    this.records = new Records(user, device.deviceId, this.replica, this.outbox, this.notes);
+    this.sender = new Sender(this.outbox, api, device.deviceId, device, {
+      answered: (entries, rejections) => {
+        events.contact?.();
+        // A rejected scan has to come out of its tally.
+        if (rejections.length) this.records.forgetEverything();
+        this.touch(entries);
+        if (rejections.length) events.rejected?.(rejections);
+      },
+      recalled: () => this.refresh(),
+    });
+  }
+
+  static async open(
+    device: Device,
+    user: User,
+    api: SyncApi,
+    events: WorkspaceEvents = {},
+  ): Promise<Workspace> {
+    const workspace = new Workspace(device, user, api, events);
+    [workspace.colleagueWork] = await Promise.all([
+      findColleagueWork(device.storage, user),
+      workspace.outbox.load(),
+      workspace.replica.load(),
+      workspace.notes.load(),
+      // A full phone must still open, or its outbox could never be sent.
+      rememberAuthor(device.storage, user).catch(() => undefined),
+    ]);
+    return workspace;
+  }
+
+  /** The server's rows as they were pulled. Screens read `records`, which has the user's own work on top. */
+  get pulled(): Snapshot["tables"] {
+    return this.replica.shown.tables;
+  }
+
+  get unsentCount(): number {
+    return this.outbox.unsentCount;
+  }
+
+  /** Null until the first pull has finished. */
+  get syncedAt(): number | null {
+    return this.replica.syncedAt;
+  }
+
+  get isStorageFull(): boolean {
+    return this.replica.isBehindOnDisk;
+  }
+
+  get rejections(): readonly Rejection[] {
+    return this.outbox.rejections;
+  }
+
+  waitingWork(): WaitingWork[] {
+    return [...this.outbox.activities].flatMap(([subject, activity]) => {
+      const [oldest] = activity.unsent.values();
+      if (!oldest) return [];
+      const steps = [...activity.steps.values()]
+        .map(({ item }) => item)
+        .filter((item) => activity.unsent.has(item.id));
+      const standing = this.outbox.attempts.standingOf(oldest, this.device.now());
+      return [
+        {
+          ...standing,
+          subject,
+          steps,
+          scanCount: activity.unsent.size - steps.length,
+          since: oldest.item.createdAt,
+        },
+      ];
+    });
+  }
+
+  /** Resolves once the items are safe in storage and show in `records`. Rejects with ActionRefused or StorageFailure. */
+  save(newItems: NewItem[]): Promise<Item[]> {
+    return this.savingInTurn(async () => {
+      if (this.isClosed) throw new StorageFailure("This user's work has been closed.");
+      const createdAt = new Date(this.device.now()).toISOString();
+      const items = newItems.map(({ id = this.device.newId(), kind, payload }) => {
+        const { data, error } = itemSchema.safeParse({ id, kind, createdAt, payload });
+        if (!data) throw new ActionRefused(describeIssue(error));
+        return data;
+      });
+      const entries = await this.outbox.add(
+        items.filter(
+          (item) => item.kind !== "dispatch" || this.records.consignment(item.id) === undefined,
+        ),
+      );
+      for (const entry of entries) this.records.entrySaved(subjectOf(entry.item), entry);
+      this.events.changed?.();
+      this.events.saved?.(items);
+      return items;
+    });
+  }
+
+  /** Looks on the consignment's manifest first, then among labels made here, then in the catalogue. */
+  async findBundle(label: string, shipmentId?: string): Promise<Bundle | null> {
+    const listed = shipmentId && this.records.manifest(shipmentId).get(label);
+    if (listed) return listed;
+    for (const [subject, { steps }] of this.outbox.activities) {
+      const item = steps.get(subject)?.item;
+      if (item?.kind === "labels" && item.payload.labels.includes(label))
+        return { label, titleId: item.payload.titleId, copies: item.payload.copies };
+    }
+    return this.device.catalogue.find(label);
+  }
+
+  /** Lets the school count against a delivery note. It changes nothing if the phone has the real consignment. */
+  async adoptNote(note: DeliveryNote): Promise<void> {
+    if (note.to.id !== this.user.unit.id)
+      throw new ActionRefused(`This delivery note is for ${note.to.name} (${note.to.code}).`);
+    if (this.records.consignment(note.shipmentId)) return;
+    await this.notes.keep(note).catch((cause: unknown) => {
+      throw new StorageFailure("The delivery note could not be stored.", { cause });
+    });
+    this.refresh();
+  }
+
+  async forgetNote(shipmentId: string): Promise<void> {
+    await this.notes.forget([shipmentId]);
+    this.refresh();
+  }
+
+  async dismiss(rejections: readonly Rejection[]): Promise<void> {
+    await this.outbox.dismiss(rejections);
+    this.events.changed?.();
+  }
+
+  /** Gives whether the next pull will bring more than it did. */
+  includeYear(yearId: string): boolean {
+    const { years } = this.records.directory;
+    const isPast =
+      years.findIndex((year) => year.id === yearId) > years.findIndex((year) => year.isCurrent);
+    return isPast && this.replica.includeYear(yearId);
+  }
+
+  /** The user pressed Retry. */
+  async startOver(): Promise<void> {
+    this.device.catalogue.tryAgain();
+    await this.outbox.attempts.startOver();
+    this.events.changed?.();
+  }
+
+  push(): Promise<void> {
+    return this.exchange(() => this.sender.drain());
+  }
+
+  /** Sends the whole outbox, then pulls until nothing is new. */
+  sync(): Promise<void> {
+    return this.exchange(async () => {
+      const failure = await this.sender.drain().catch((error: unknown) => {
+        // A server that cannot take the outbox may still have news.
+        if (
+          error instanceof RequestFailure &&
+          ["unreachable", "timeout", "unauthorized"].includes(error.kind)
+        )
+          throw error;
+        return error;
+      });
+      while ((await this.pull()) === "restored") await this.sender.drain();
+      if (failure) throw failure;
+    });
+  }
+
+  downloadCatalogue(mayGoOn: () => boolean = () => true): Promise<void> {
+    const canGoOn = (): boolean => !this.isClosed && this.device.isOnline() && mayGoOn();
+    return this.device.catalogue.download(this.api, () => this.events.changed?.(), canGoOn);
+  }
+
+  /** Resolves once nothing of this user's is still writing, so that the next user's workspace can open. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await Promise.all([
+      this.savingInTurn(() => Promise.resolve()),
+      this.syncingInTurn(() => Promise.resolve()),
+    ]);
+  }
+
+  private exchange(work: () => Promise<void>): Promise<void> {
+    return this.syncingInTurn(async () => {
+      if (this.isClosed) return;
+      if (!this.device.isOnline())
+        throw new RequestFailure("unreachable", "The phone has no network.");
+      await work().finally(() => this.events.changed?.());
+    });
+  }
+
+  private async pull(): Promise<"restored" | "done"> {
+    let isStored = false;
+    // A round that was broken off began before the latest acknowledgements, so another must follow it.
+    for (let rounds = this.replica.isMidRound ? 2 : 1; rounds > 0;) {
+      const page = await this.api.pull(this.replica.nextQuery);
+      if (this.isClosed) return "done";
+      this.events.contact?.(page.user);
+      if (scopeOf(page.user) !== scopeOf(this.user)) return "done";
+      // Send again what a restore may have lost before showing a state that lacks it.
+      if (await this.outbox.resendOlderThan(page.epoch)) {
+        this.refresh();
+        return "restored";
+      }
+      const effect = this.replica.apply(page, this.device.now());
+      if (effect === "everything") this.records.forgetEverything();
+      else if (effect) this.records.pageApplied(effect);
+      this.events.changed?.();
+      isStored = await this.replica.save();
+      if (!page.more) rounds--;
+    }
+    if (isStored) await this.settle();
+    return "done";
+  }
+
+  private async settle(): Promise<void> {
+    const settled = await this.outbox.settle(({ item }) => this.isPulled(item), this.device.now());
+    this.touch(settled);
+    const labels = settled.flatMap(({ item }) => (item.kind === "labels" ? bundlesOf(item) : []));
+    if (labels.length) await this.device.catalogue.add(labels);
+    const superseded = [...this.notes.byShipment.keys()].filter((id) =>
+      this.pulled.shipments.has(id),
+    );
+    if (superseded.length) await this.notes.forget(superseded).then(() => this.refresh());
+  }
+
+  /** A whole round has followed the acknowledgement. It lacks a scan only if its consignment closed between two pages. */
+  private isPulled(item: Item): boolean {
+    const { shown } = this.replica;
+    const subject = subjectOf(item);
+    return (
+      item.kind !== "scan" ||
+      !shown.isOpen(subject) ||
+      Boolean(shown.scans.get(subject)?.has(item.id))
+    );
+  }
+
+  private touch(entries: Entry[]): void {
+    for (const subject of new Set(entries.map(({ item }) => subjectOf(item))))
+      this.records.touch(subject);
+    this.events.changed?.();
+  }
+
+  private refresh(): void {
+    this.records.forgetEverything();
+    this.events.changed?.();
+  }
+}
