@@ -9,18 +9,21 @@ import { AppFrame } from "./src/components/AppFrame";
 import { ErrorBoundary } from "./src/components/ErrorBoundary";
 import { NoticeHost } from "./src/components/NoticeHost";
 import { displayFont } from "./src/constants/layout";
-import { AppStack } from "./src/navigation/AppStack";
 import { NavigationRoot } from "./src/navigation/NavigationRoot";
+import { SessionGate } from "./src/navigation/SessionGate";
 import { loadAppearance, useAppearance } from "./src/state/appearance";
+import { launch, useLaunch } from "./src/state/launch";
 
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts({ [displayFont]: Fredoka_500Medium, ...Ionicons.font });
   const appearanceLoaded = useAppearance((state) => state.loaded);
+  const isLaunched = useLaunch((state) => state.phase !== "starting");
   // A missing font must not keep anyone from their work.
-  const ready = (fontsLoaded || fontError !== null) && appearanceLoaded;
+  const ready = (fontsLoaded || fontError !== null) && appearanceLoaded && isLaunched;
 
   useEffect(() => {
     void loadAppearance();
+    void launch();
   }, []);
 
   useEffect(() => {
@@ -33,7 +36,7 @@ export function App(): ReactElement | null {
       <ErrorBoundary>
         <QueryClientProvider client={queryClient}>
           <NavigationRoot>
-            <AppStack />
+            <SessionGate />
           </NavigationRoot>
         </QueryClientProvider>
       </ErrorBoundary>

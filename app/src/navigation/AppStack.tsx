@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { Account } from "../screens/Account";
+import { Sync } from "../screens/Sync";
 import { MainTabs } from "./MainTabs";
 import type { StackRoutes } from "./routes";
 
@@ -11,6 +13,8 @@ export function AppStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Sync" component={Sync} />
+      <Stack.Screen name="Account" component={Account} />
     </Stack.Navigator>
   );
 }

@@ -85,6 +85,7 @@ async function open(session: Session | null, ownToken: string | null): Promise<v
       return useSession.getState().session?.lock !== null;
     },
     onContact: (user) => noteContact(ownToken, user),
+    onWork: noteTouch,
     onUnauthorized() {
       if (token !== ownToken) return;
       useSession.setState({ problem: { message: strings.account.sessionEnded } });

@@ -37,6 +37,7 @@ export interface SessionLink {
   /** A locked session still sends its outbox, but pulls nothing. */
   isLocked(): boolean;
   onContact(user?: User): void;
+  onWork(): void;
   onUnauthorized(): void;
 }
 
@@ -55,8 +56,11 @@ export async function startSync(user: User, token: string, session: SessionLink)
 
   const workspace = await Workspace.open(await device, user, syncApi(token), {
     changed: () => useSync.setState(({ version }) => ({ version: version + 1 })),
-    saved: (items) =>
-      scheduler.soon(items.every((item) => item.kind === "scan") ? SCAN_DELAY_MS : 0),
+    saved(items) {
+      // Scanning needs no touch, and is use all the same.
+      session.onWork();
+      scheduler.soon(items.every((item) => item.kind === "scan") ? SCAN_DELAY_MS : 0);
+    },
     rejected: ([first]) => first && !session.isLocked() && notify(first.refusal.message, "error"),
     contact: session.onContact,
   });

@@ -25,6 +25,7 @@ export const sync = {
   waiting: "Waiting to be sent",
   notApplied: "Not applied",
   dismiss: "Dismiss",
+  review: "Review",
   open: "Open consignment",
   nothingWaiting: "Everything on this phone has reached the server",
   consignment: (number: string): string => `Consignment ${number}`,

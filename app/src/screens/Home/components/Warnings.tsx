@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { OfflineBanner } from "../../../components/OfflineBanner";
+import { Banner } from "../../../components/UI";
+import { strings } from "../../../constants/strings";
+import { useFromWorkspace, useWorkspace } from "../../../hooks/useRecords";
+import { useSync } from "../../../state/sync";
+import { explainError } from "../../../utils/explain";
+
+const words = strings.sync;
+
+/** What the user must know before they start work. */
+export function Warnings(): ReactElement {
+  const navigation = useNavigation();
+  const { colleagueWork } = useWorkspace();
+  const rejection = useFromWorkspace((workspace) => workspace.rejections.at(-1));
+  const isStorageFull = useFromWorkspace((workspace) => workspace.isStorageFull);
+  const failure = useSync((state) => (state.isOnline ? state.failure : null));
+
+  return (
+    <>
+      <OfflineBanner />
+      {failure !== null && <Banner tone="warning" message={explainError(failure)} />}
+      {isStorageFull && <Banner tone="error" message={words.storageFull} />}
+      {rejection && (
+        <Banner
+          tone="error"
+          message={rejection.refusal.message}
+          action={{ label: words.review, onPress: () => navigation.navigate("Sync") }}
+        />
+      )}
+      {colleagueWork.map(({ displayName, count }, index) => (
+        <Banner
+          key={index}
+          tone="warning"
+          icon="people-outline"
+          message={words.colleague(displayName, count)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { consignmentNumber, type ItemKind } from "@textbook-tracker/domain";
+import type { PropsWithChildren, ReactElement } from "react";
+import { Button, Card, DetailRow, Text } from "../../../components/UI";
+import { strings } from "../../../constants/strings";
+import { useConsignment } from "../../../hooks/useRecords";
+
+const words = strings.sync;
+
+interface Props {
+  subject: string;
+  scanCount: number;
+  stepKinds: ItemKind[];
+}
+
+/** What was done to one consignment or batch of labels, and beneath it what became of that. */
+export function WorkCard({
+  subject,
+  scanCount,
+  stepKinds,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
+  const navigation = useNavigation();
+  const consignment = useConsignment(subject);
+  const contents = [
+    ...(scanCount ? [words.scans(scanCount)] : []),
+    ...stepKinds.map((kind) => words.kinds[kind]),
+  ];
+
+  return (
+    <Card style={{ gap: 8 }}>
+      <Text variant="cardTitle">
+        {stepKinds.includes("labels")
+          ? words.kinds.labels
+          : words.consignment(consignmentNumber(subject))}
+      </Text>
+      <DetailRow icon="list-outline" text={contents.join(" · ")} />
+      {children}
+      {consignment && (
+        <Button
+          variant="text"
+          label={words.open}
+          onPress={() => navigation.navigate("ConsignmentDetail", { shipmentId: subject })}
+        />
+      )}
+    </Card>
+  );
+}
