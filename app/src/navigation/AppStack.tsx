@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { Account } from "../screens/Account";
 import { Sync } from "../screens/Sync";
+import { Audit } from "../screens/Audit";
 import { MainTabs } from "./MainTabs";
 import type { StackRoutes } from "./routes";
 
@@ -15,6 +16,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Sync" component={Sync} />
       <Stack.Screen name="Account" component={Account} />
+      <Stack.Screen name="Audit" component={Audit} />
     </Stack.Navigator>
   );
 }

@@ -1,18 +1,22 @@
 import { account } from "./account";
+import { audit } from "./audit";
 import { camera } from "./camera";
 import { home } from "./home";
 import { sync } from "./sync";
 import { common } from "./common";
+import { figures } from "./figures";
 import { paper } from "./paper";
 import { signInPage } from "./signInPage";
 
 /** Every word that the user reads, by topic. */
 export const strings = {
   account,
+  audit,
   camera,
   home,
   sync,
   common,
+  figures,
   paper,
   signInPage,
 };

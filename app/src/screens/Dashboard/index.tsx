@@ -1,7 +1,64 @@
 import type { ReactElement } from "react";
-import { Screen } from "../../components/UI";
+import { isUnreachable, LoadFailure } from "../../components/LoadFailure";
+import { Banner, Screen, SectionTitle, SkeletonCards } from "../../components/UI";
 import { strings } from "../../constants/strings";
+import { useViewer } from "../../hooks/useViewer";
+import type { TabProps } from "../../navigation/routes";
+import { ClassChart } from "./components/ClassChart";
+import { LowestUnits } from "./components/LowestUnits";
+import { Totals } from "./components/Totals";
+import { useDashboard } from "./useDashboard";
 
-export function Dashboard(): ReactElement {
-  return <Screen title={strings.common.tabs.Dashboard} />;
+const words = strings.figures.dashboard;
+
+export function Dashboard({ navigation }: TabProps<"Dashboard">): ReactElement {
+  const viewer = useViewer();
+  const { user, yearId } = viewer;
+  const { seen, age, error, refresh } = useDashboard(viewer);
+  const isAdmin = user.role === "state_admin";
+
+  return (
+    <Screen
+      title={strings.common.tabs.Dashboard}
+      subtitle={strings.figures.scope(user.unit.name, user.role, yearId)}
+      onRefresh={refresh}
+    >
+      {!seen && !error && <SkeletonCards />}
+      {!seen && error && (
+        <LoadFailure error={error} offlineHint={words.needsSignal} onRetry={refresh} />
+      )}
+      {seen && (
+        <>
+          {error && (
+            <Banner
+              tone="warning"
+              icon="cloud-offline-outline"
+              title={isUnreachable(error) ? strings.figures.offline : words.notUpdated}
+              message={words.lastFigures(age)}
+              action={{ label: strings.common.retry, onPress: refresh }}
+            />
+          )}
+          {seen.dashboard.totals.allocated === 0 && (
+            <Banner
+              title={words.noAllocations}
+              message={isAdmin ? words.loadHint : words.askAdmin}
+              action={
+                isAdmin
+                  ? { label: words.load, onPress: () => navigation.navigate("Admin") }
+                  : undefined
+              }
+            />
+          )}
+          <Totals totals={seen.dashboard.totals} age={age} />
+          {seen.dashboard.byClass.length > 0 && (
+            <>
+              <SectionTitle title={words.byClass} />
+              <ClassChart classes={seen.dashboard.byClass} />
+            </>
+          )}
+          <LowestUnits units={seen.dashboard.lowest} />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,7 +1,107 @@
-import type { ReactElement } from "react";
-import { Screen } from "../../components/UI";
+import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import { CSV_MEDIA_TYPE } from "@textbook-tracker/domain";
+import { type ReactElement, useState } from "react";
+import { SectionList, StyleSheet, View } from "react-native";
+import { fetchReport, fetchReportCsv } from "../../api/reports";
+import { causeOf, LoadFailure } from "../../components/LoadFailure";
+import { Button, EmptyState, Screen, SkeletonCards } from "../../components/UI";
+import { space } from "../../constants/layout";
 import { strings } from "../../constants/strings";
+import { useRefetchAfterSync } from "../../hooks/useRefetchAfterSync";
+import { useScrollProps } from "../../hooks/useScrollProps";
+import { useViewer } from "../../hooks/useViewer";
+import { notify } from "../../state/notices";
+import { shareFile } from "../../utils/share";
+import { type Filters, ReportFilters } from "./components/ReportFilters";
+import { ColumnHeadings, ReportLine } from "./components/ReportTable";
+
+const words = strings.figures.report;
 
 export function Reports(): ReactElement {
-  return <Screen title={strings.common.tabs.Reports} />;
+  const { user, yearId, syncedAt } = useViewer();
+  const [filters, setFilters] = useState<Filters>({ groupBy: "class", block: null, school: null });
+  const { groupBy, block, school } = filters;
+  const query = { year: yearId, groupBy, blockId: block?.value, schoolId: school?.value };
+  const report = useInfiniteQuery({
+    queryKey: ["report", user.id, user.unit.id, query],
+    queryFn: ({ pageParam }) => fetchReport(query, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next,
+  });
+  useRefetchAfterSync(report.refetch, syncedAt);
+  const refresh = (): void => void report.refetch();
+  const loadMore = (): void => void report.fetchNextPage({ cancelRefetch: false });
+  const scrollProps = useScrollProps({ onRefresh: refresh });
+
+  const share = useMutation({
+    mutationFn: async () => {
+      const name = words.fileName(groupBy, yearId, (school ?? block)?.label);
+      await shareFile(name, CSV_MEDIA_TYPE, await fetchReportCsv(query));
+    },
+    onError: (error) => notify(words.shareFailed(causeOf(error)), "error"),
+  });
+
+  // Figures that could not be refreshed are put away, so that none is taken for current.
+  const pages = report.isRefetchError ? [] : (report.data?.pages ?? []);
+  const rows = pages.flatMap((page) => page.rows);
+  const totals = rows.length > 0 ? pages[0]?.totals : undefined;
+
+  const ending = report.error ? (
+    <LoadFailure
+      error={report.error}
+      offlineHint={words.needsSignal}
+      onRetry={report.isFetchNextPageError ? loadMore : refresh}
+    />
+  ) : report.isPending || report.hasNextPage ? (
+    <SkeletonCards count={1} />
+  ) : (
+    !totals && (
+      <EmptyState icon="document-text-outline" title={words.empty} message={words.emptyHint} />
+    )
+  );
+
+  return (
+    <Screen
+      title={strings.common.tabs.Reports}
+      subtitle={strings.figures.scope(user.unit.name, user.role, yearId)}
+      scroll={false}
+      action={
+        <Button
+          variant="dashed"
+          icon="share-outline"
+          label={words.share}
+          disabled={!totals}
+          busy={share.isPending}
+          onPress={() => share.mutate()}
+        />
+      }
+    >
+      <SectionList
+        {...scrollProps}
+        contentContainerStyle={[scrollProps.contentContainerStyle, styles.table]}
+        sections={totals ? [{ data: rows }] : []}
+        keyExtractor={(row) => row.code ?? row.name}
+        stickySectionHeadersEnabled
+        ListHeaderComponent={<ReportFilters user={user} filters={filters} onChange={setFilters} />}
+        renderSectionHeader={() => <ColumnHeadings />}
+        renderItem={({ item, index }) => (
+          <>
+            {index === 0 && totals && <ReportLine name={words.total} figures={totals} isTotal />}
+            <ReportLine
+              name={groupBy === "class" ? strings.figures.className(item.name) : item.name}
+              detail={[item.code, user.role === "state_admin" && item.block]
+                .filter(Boolean)
+                .join(" · ")}
+              figures={item}
+              isLast={index === rows.length - 1}
+            />
+          </>
+        )}
+        ListFooterComponent={<View style={styles.ending}>{ending}</View>}
+        onEndReached={report.hasNextPage && !report.error ? loadMore : undefined}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ table: { gap: 0 }, ending: { marginTop: space.md } });

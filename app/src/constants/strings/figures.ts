@@ -1,0 +1,61 @@
+import type { ReportGrouping, Role } from "@textbook-tracker/domain";
+import { formatCount } from "../../utils/format";
+
+export const figures = {
+  measures: {
+    allocated: "Allocated",
+    dispatched: "Dispatched",
+    received: "Received",
+    pending: "Pending",
+    short: "Short",
+    damaged: "Damaged",
+  },
+  percent: (percent: number): string => `${percent.toFixed(1)}%`,
+  outOf: (part: number, whole: number): string => `${formatCount(part)} of ${formatCount(whole)}`,
+  className: (number: number | string): string => `Class ${number}`,
+  scope: (unit: string, role: Role, yearId: string): string =>
+    `${role === "state_admin" ? "Whole state" : unit} · ${yearId}`,
+  offline: "You are offline",
+  noAnswer: "The server could not be reached. Check the signal and try again.",
+  oddAnswer: "The answer could not be read. Try again shortly.",
+
+  dashboard: {
+    percentReceived: "Percent received",
+    inGoodCondition: (outOf: string): string =>
+      `${outOf} allocated copies arrived in good condition`,
+    stillOwed: "Still owed",
+    stillOwedHint: "Good copies that schools are still due, title by title",
+    updated: (ago: string): string => `Updated ${ago}`,
+    notUpdated: "The figures could not be updated",
+    lastFigures: (ago: string): string => `These figures were updated ${ago}.`,
+    needsSignal: "This year's figures will show once this phone has a signal.",
+    byClass: "By class",
+    goodCopies: "Received in good condition",
+    lowestBlocks: "Blocks furthest behind",
+    lowestSchools: "Schools furthest behind",
+    noAllocations: "No allocations for this year",
+    askAdmin: "The figures fill in once the state office loads this year's allocations.",
+    loadHint: "Load each school's allocation to see how far deliveries have come.",
+    load: "Load allocations",
+  },
+
+  report: {
+    groupBy: "Group by",
+    groupings: { class: "Class", subject: "Subject", school: "School" } satisfies Record<
+      ReportGrouping,
+      string
+    >,
+    block: "Block",
+    allBlocks: "All blocks",
+    school: "School",
+    allSchools: "All schools",
+    total: "Total",
+    share: "Share CSV",
+    fileName: (groupBy: ReportGrouping, yearId: string, unit?: string): string =>
+      `${["Delivery report", yearId, `by ${groupBy}`, unit].filter(Boolean).join(" ")}.csv`,
+    shareFailed: (cause: string): string => `The report was not shared. ${cause}`,
+    needsSignal: "Reports come from the server. Try again when this phone has a signal.",
+    empty: "Nothing to report",
+    emptyHint: "No books are allocated or dispatched here for this year.",
+  },
+};

@@ -1,0 +1,3 @@
+export { default as Bars } from "./ClassBars";
+
+export const canDraw = (): boolean => true;
