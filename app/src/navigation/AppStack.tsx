@@ -1,9 +1,13 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { useUser } from "../hooks/useRecords";
 import { Account } from "../screens/Account";
 import { Sync } from "../screens/Sync";
 import { Audit } from "../screens/Audit";
+import { AdminScreen } from "../screens/Admin";
+import { AdminImportScreen } from "../screens/Admin/Import";
+import { AdminRecordsScreen } from "../screens/Admin/Records";
 import { MainTabs } from "./MainTabs";
 import type { StackRoutes } from "./routes";
 
@@ -11,12 +15,20 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function AppStack(): ReactElement {
   const animation = useReducedMotion() ? "none" : "slide_from_right";
+  const isAdmin = useUser().role === "state_admin";
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Sync" component={Sync} />
       <Stack.Screen name="Account" component={Account} />
-      <Stack.Screen name="Audit" component={Audit} />
+      {isAdmin && (
+        <>
+          <Stack.Screen name="Audit" component={Audit} />
+          <Stack.Screen name="Admin" component={AdminScreen} />
+          <Stack.Screen name="AdminRecords" component={AdminRecordsScreen} />
+          <Stack.Screen name="AdminImport" component={AdminImportScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

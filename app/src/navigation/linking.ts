@@ -40,6 +40,8 @@ export const linking: LinkingOptions<StackRoutes> = {
       Sync: "outbox",
       Account: "account",
       Admin: "admin",
+      AdminRecords: "admin/records/:kind",
+      AdminImport: "admin/import",
       Audit: "audit",
     },
   },

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ListedKind, RecordKind } from "@textbook-tracker/domain";
 
 export type TabRoutes = {
   Home: undefined;
@@ -31,6 +32,8 @@ export type StackRoutes = {
   Sync: undefined;
   Account: undefined;
   Admin: undefined;
+  AdminRecords: { kind: ListedKind };
+  AdminImport: { kind?: RecordKind } | undefined;
   Audit: undefined;
 };
 

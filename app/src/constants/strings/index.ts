@@ -1,5 +1,6 @@
 import { account } from "./account";
 import { audit } from "./audit";
+import { admin } from "./admin";
 import { camera } from "./camera";
 import { home } from "./home";
 import { sync } from "./sync";
@@ -12,6 +13,7 @@ import { signInPage } from "./signInPage";
 export const strings = {
   account,
   audit,
+  admin,
   camera,
   home,
   sync,

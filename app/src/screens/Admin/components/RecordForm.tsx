@@ -1,0 +1,102 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import {
+  canRename,
+  type ColumnName,
+  type Fault,
+  type ListedKind,
+  type ListedRecord,
+  readCell,
+  readRow,
+  RECORD_COLUMNS,
+  type RecordText,
+} from "@textbook-tracker/domain";
+import { type ReactElement, useState } from "react";
+import { faultsOf, saveRecord } from "../../../api/admin";
+import { Sheet } from "../../../components/Modals";
+import { strings } from "../../../constants/strings";
+import { notify } from "../../../state/notices";
+import { explainFailure, recordsKey, startingValues } from "../kinds";
+import { ActivationCodeButton } from "./ActivationCodeButton";
+import { RecordField } from "./RecordField";
+
+interface Props {
+  kind: ListedKind;
+  /** Absent for a new one. */
+  record?: ListedRecord;
+  preset: RecordText;
+  onClose: () => void;
+}
+
+const words = strings.admin;
+
+export function RecordForm({ kind, record, preset, onClose }: Props): ReactElement {
+  const columns = RECORD_COLUMNS[kind];
+  const queryClient = useQueryClient();
+  const [initial] = useState(record?.values ?? { ...startingValues, ...preset });
+  const [values, setValues] = useState(initial);
+  const [faults, setFaults] = useState<Fault[]>([]);
+  const textOf = (name: ColumnName): string => values[name] ?? "";
+
+  const saving = useMutation({
+    mutationFn: () =>
+      saveRecord(kind, !record, {
+        values: Object.fromEntries(columns.map(({ name }) => [name, textOf(name)])),
+        storedKey: columns[0] && record?.values[columns[0].name],
+      }),
+    onError: (error) => setFaults(faultsOf(error).filter(({ column }) => column)),
+    onSuccess: () => {
+      void queryClient.invalidateQueries({ queryKey: [recordsKey] });
+      notify(words.saved);
+      onClose();
+    },
+  });
+
+  function change(name: ColumnName, text: string): void {
+    // Another role works at another kind of unit.
+    const unit = name === "role" && text !== values.role && { unit_code: "" };
+    setValues({ ...values, ...unit, [name]: text });
+    setFaults(faults.filter(({ column }) => column !== name));
+    if (saving.isError) saving.reset();
+  }
+
+  function save(): void {
+    const found = readRow(columns, (column) => readCell(column, textOf(column.name))).faults;
+    setFaults(found);
+    if (found.length === 0) saving.mutate();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={(record ? words.edit : words.add)(words.kinds[kind].one)}
+      dirty={columns.some(({ name }) => textOf(name) !== (initial[name] ?? ""))}
+      error={
+        faults.length > 0
+          ? words.fixFields
+          : saving.error
+            ? explainFailure(saving.error)
+            : undefined
+      }
+      action={{ label: strings.common.save, busy: saving.isPending, onPress: save }}
+      onClose={onClose}
+    >
+      {columns.map((column) => (
+        <RecordField
+          key={column.name}
+          kind={kind}
+          column={column}
+          values={values}
+          storedName={
+            values[column.name] === initial[column.name] ? record?.names[column.name] : undefined
+          }
+          isLocked={Boolean(record && column.isKey && !canRename(kind))}
+          error={faults.find((fault) => fault.column === column.name)?.message}
+          onChange={(text) => change(column.name, text)}
+        />
+      ))}
+      {kind === "users" && record?.values.active === "true" && (
+        <ActivationCodeButton userId={record.id} />
+      )}
+    </Sheet>
+  );
+}
