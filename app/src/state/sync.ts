@@ -1,5 +1,4 @@
 import type { User } from "@textbook-tracker/domain";
-import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { listenLive } from "../api/live";
 import { syncApi } from "../api/sync";
@@ -8,6 +7,7 @@ import { openDevice, type Device } from "../sync/device";
 import { RequestFailure } from "../sync/ports";
 import { Scheduler } from "../sync/scheduler";
 import { Workspace } from "../sync/workspace";
+import { newId } from "../utils/ids";
 import { notify } from "./notices";
 import { useYear } from "./year";
 
@@ -49,7 +49,7 @@ const isOnline = (): boolean => useSync.getState().isOnline;
 /** Opens the user's records and keeps them in step with the server. */
 export async function startSync(user: User, token: string, session: SessionLink): Promise<void> {
   await stopSync();
-  device ??= openDevice({ storage, now: Date.now, newId: randomUUID, isOnline });
+  device ??= openDevice({ storage, now: Date.now, newId, isOnline });
   let catalogueDueAt = 0;
   let isDownloading = false;
   let hangUp: (() => void) | undefined;
