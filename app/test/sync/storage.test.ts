@@ -1,0 +1,72 @@
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { openWorld } from "../../../server/test/support/world";
+import { StorageFailure } from "../../src/sync/ports";
+import { expectDelivery, memoryStorage, openPhone } from "./support/phone";
+
+const MB = 1024 * 1024;
+let world, maths;
+const bundles = [];
+beforeAll(async () => {
+  world = await openWorld();
+  [maths] = world.titles;
+  for (const [index, title] of world.titles.slice(0, 3).entries())
+    bundles.push(...(await world.addBundles(title, 10 + index, 10_000)));
+});
+afterAll(() => world.close());
+
+test("a catalogue of 30,000 labels resumes after a restart, and finds each", async () => {
+  const phone = await openPhone(world, world.teacher);
+  const progress = () => phone.workspace.device.catalogue.progress;
+  await phone.workspace.downloadCatalogue(() => progress().labels === 0);
+  const partial = progress();
+  expect(partial).toMatchObject({ isComplete: false, total: 30_000 });
+  expect(partial.labels).toBeLessThan(30_000);
+
+  await phone.restart();
+  expect(progress()).toEqual(partial);
+  await phone.workspace.downloadCatalogue();
+  await phone.restart();
+  expect(progress()).toMatchObject({ isComplete: true, labels: 30_000 });
+  const found = await Promise.all(bundles.map(({ label }) => phone.workspace.findBundle(label)));
+  expect(found).toEqual(bundles);
+  expect(await phone.workspace.findBundle("036000291452")).toBeNull();
+});
+
+test("S6: 20,000 scans fit in 6 MB beside a catalogue, and outlast a restart", async () => {
+  const storage = memoryStorage({ maxBytes: 6 * MB, maxValueBytes: 2 * MB });
+  const { phone, id } = await expectDelivery(world, [[maths, 20_000]], { storage });
+  await Promise.all([phone.workspace.downloadCatalogue(), phone.scan(id, maths.isbn, 20_000)]);
+  await phone.restart();
+  expect(phone.view(id)).toMatchObject({ unsentCount: 20_000, lines: [{ scanned: 20_000 }] });
+
+  await phone.sync();
+  await phone.restart();
+  expect(phone.view(id)).toMatchObject({ unsentCount: 0, lines: [{ scanned: 20_000 }] });
+  expect((await world.consignment(id)).lines).toMatchObject([{ scanned: 20_000 }]);
+
+  // The pulled copies of those scans must not crowd out the receipt.
+  await phone.scan(id, maths.isbn, 100);
+  await phone.confirm(id, [[maths, 20_100]]);
+  await phone.sync();
+  expect((await world.consignment(id)).receipts).toMatchObject([{ lines: [{ accepted: 20_100 }] }]);
+  expect(phone.workspace.isStorageFull).toBe(false);
+});
+
+test("S6: the catalogue gives way to scans, and a scan that cannot be saved does not count", async () => {
+  const { phone, id } = await expectDelivery(world, [[maths, 10_000]]);
+  await phone.workspace.downloadCatalogue();
+  phone.storage.maxBytes = phone.storage.usedBytes;
+  let beeps = 0;
+  const scanUntilFull = async () => {
+    for (; beeps < 10_000; beeps++) await phone.scan(id, maths.isbn);
+  };
+  await expect(scanUntilFull()).rejects.toThrow(StorageFailure);
+  expect(beeps).toBeGreaterThan(1000);
+  expect(phone.view(id).lines).toMatchObject([{ scanned: beeps }]);
+
+  await phone.restart();
+  expect(phone.view(id).lines).toMatchObject([{ scanned: beeps }]);
+  await phone.sync();
+  expect(phone.workspace.unsentCount).toBe(0);
+  expect((await world.consignment(id)).lines).toMatchObject([{ scanned: beeps }]);
+});
