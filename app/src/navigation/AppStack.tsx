@@ -3,6 +3,9 @@ import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useUser } from "../hooks/useRecords";
 import { Account } from "../screens/Account";
+import { ConsignmentDetail } from "../screens/ConsignmentDetail";
+import { Consignments } from "../screens/Consignments";
+import { NewDispatch } from "../screens/NewDispatch";
 import { Sync } from "../screens/Sync";
 import { Audit } from "../screens/Audit";
 import { AdminScreen } from "../screens/Admin";
@@ -19,6 +22,9 @@ export function AppStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Consignments" component={Consignments} />
+      <Stack.Screen name="ConsignmentDetail" component={ConsignmentDetail} />
+      <Stack.Screen name="NewDispatch" component={NewDispatch} />
       <Stack.Screen name="Sync" component={Sync} />
       <Stack.Screen name="Account" component={Account} />
       {isAdmin && (

@@ -7,6 +7,7 @@ import { sync } from "./sync";
 import { common } from "./common";
 import { figures } from "./figures";
 import { paper } from "./paper";
+import { tracking } from "./tracking";
 import { signInPage } from "./signInPage";
 
 /** Every word that the user reads, by topic. */
@@ -20,5 +21,6 @@ export const strings = {
   common,
   figures,
   paper,
+  tracking,
   signInPage,
 };
