@@ -113,7 +113,7 @@ test("without a connection a form keeps what was typed, and a list says why it i
   await field("Name").fill("East Warehouse");
   await phone.context.setOffline(true);
   await button("Save").click();
-  await see(/could not be reached/);
+  await see(/cannot be reached/);
   await button("Close").click();
   await button("Keep editing").click();
   await phone.context.setOffline(false);

@@ -21,3 +21,8 @@ export function failureOf(error: unknown): RequestFailure {
   if (message === undefined) return failure("unreachable");
   return failure(status === 401 ? "unauthorized" : "refused");
 }
+
+/** A request that the server never answered, as opposed to a refusal or a fault on the phone. */
+export const isUnreachable = (error: unknown): boolean =>
+  (error instanceof RequestFailure || isAxiosError(error)) &&
+  ["unreachable", "timeout"].includes(failureOf(error).kind);

@@ -1,6 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { dashboardSchema, type User } from "@textbook-tracker/domain";
 import { z } from "zod";
+import { storage } from "./storage";
 
 const seenSchema = z.object({ dashboard: dashboardSchema, at: z.number() });
 export type SeenDashboard = z.infer<typeof seenSchema>;
@@ -10,9 +10,9 @@ const keyOf = (user: User, yearId: string): string =>
   `dashboard:${user.id}:${user.unit.id}:${yearId}`;
 
 export async function readLastDashboard(user: User, yearId: string): Promise<SeenDashboard | null> {
-  const stored = await AsyncStorage.getItem(keyOf(user, yearId));
+  const stored = await storage.get(keyOf(user, yearId));
   return seenSchema.safeParse(JSON.parse(stored ?? "null")).data ?? null;
 }
 
 export const saveLastDashboard = (user: User, yearId: string, seen: SeenDashboard): Promise<void> =>
-  AsyncStorage.setItem(keyOf(user, yearId), JSON.stringify(seen));
+  storage.set([[keyOf(user, yearId), JSON.stringify(seen)]]);

@@ -12,7 +12,6 @@ export const admin = {
   audit: "Audit log",
   auditHint: "Who changed what, and when",
   offlineTitle: "No connection",
-  offline: "The server could not be reached. Admin works only online.",
 
   kinds: {
     years: { many: "Academic years", one: "academic year", hint: "Dates, and which is current" },

@@ -16,8 +16,9 @@ export const figures = {
   scope: (unit: string, role: Role, yearId: string): string =>
     `${role === "state_admin" ? "Whole state" : unit} · ${yearId}`,
   offline: "You are offline",
-  noAnswer: "The server could not be reached. Check the signal and try again.",
-  oddAnswer: "The answer could not be read. Try again shortly.",
+  noYear: "No academic year yet",
+  noYearHint:
+    "Figures appear once a state admin has set the current year and this phone has synced.",
 
   dashboard: {
     percentReceived: "Percent received",

@@ -15,7 +15,8 @@ import type { StackProps } from "../../navigation/routes";
 import { notify } from "../../state/notices";
 import { ColumnsCard } from "./components/ColumnsCard";
 import { Outcome } from "./components/Outcome";
-import { explainFailure, isOffline } from "./kinds";
+import { isUnreachable } from "../../api/failure";
+import { explainError } from "../../utils/explain";
 
 interface Upload {
   file: DocumentPickerAsset;
@@ -63,7 +64,7 @@ export function AdminImportScreen({ route }: StackProps<"AdminImport">): ReactEl
   }
 
   function whyNoOutcome(): string {
-    if (error && (sent.dryRun || !isOffline(error))) return explainFailure(error);
+    if (error && (sent.dryRun || !isUnreachable(error))) return explainError(error);
     return data?.failure ?? words.cutOff;
   }
 

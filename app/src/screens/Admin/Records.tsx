@@ -22,7 +22,9 @@ import { strings } from "../../constants/strings";
 import { useScrollProps } from "../../hooks/useScrollProps";
 import type { StackProps } from "../../navigation/routes";
 import { RecordForm } from "./components/RecordForm";
-import { describeRecord, explainFailure, isOffline, kindLooks, recordsKey } from "./kinds";
+import { isUnreachable } from "../../api/failure";
+import { explainError } from "../../utils/explain";
+import { describeRecord, kindLooks, recordsKey } from "./kinds";
 
 const words = strings.admin;
 
@@ -91,8 +93,8 @@ export function AdminRecordsScreen({
     if (list.error)
       return (
         <ErrorState
-          title={isOffline(list.error) ? words.offlineTitle : undefined}
-          message={explainFailure(list.error)}
+          title={isUnreachable(list.error) ? words.offlineTitle : undefined}
+          message={explainError(list.error)}
           onRetry={reload}
         />
       );
@@ -144,7 +146,7 @@ export function AdminRecordsScreen({
         {list.error && records.length > 0 && (
           <Banner
             tone="warning"
-            message={explainFailure(list.error)}
+            message={explainError(list.error)}
             action={{ label: strings.common.retry, onPress: reload }}
           />
         )}

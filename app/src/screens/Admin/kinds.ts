@@ -3,11 +3,9 @@ import {
   describeTitle,
   type ListedKind,
   type ListedRecord,
-  problemSchema,
   type RecordText,
   ROLES,
 } from "@textbook-tracker/domain";
-import { isAxiosError } from "axios";
 import type { IconName } from "../../components/UI";
 import { strings } from "../../constants/strings";
 
@@ -82,13 +80,3 @@ export const startingValues: RecordText = {
   is_current: "false",
   role: "school_staff",
 };
-
-export const isOffline = (error: unknown): boolean => isAxiosError(error) && !error.response;
-
-export function explainFailure(error: unknown): string {
-  if (isOffline(error)) return words.offline;
-  return (
-    (isAxiosError(error) && problemSchema.safeParse(error.response?.data).data?.message) ||
-    strings.common.failed
-  );
-}

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
-import { isUnreachable, LoadFailure } from "../../components/LoadFailure";
+import { isUnreachable } from "../../api/failure";
+import { LoadFailure } from "../../components/LoadFailure";
 import { Banner, Screen, SectionTitle, SkeletonCards } from "../../components/UI";
+import { YearGate } from "../../components/YearGate";
 import { strings } from "../../constants/strings";
 import { useViewer } from "../../hooks/useViewer";
 import type { TabProps } from "../../navigation/routes";
@@ -11,7 +13,15 @@ import { useDashboard } from "./useDashboard";
 
 const words = strings.figures.dashboard;
 
-export function Dashboard({ navigation }: TabProps<"Dashboard">): ReactElement {
+export function Dashboard(props: TabProps<"Dashboard">): ReactElement {
+  return (
+    <YearGate title={strings.common.tabs.Dashboard}>
+      <YearDashboard {...props} />
+    </YearGate>
+  );
+}
+
+function YearDashboard({ navigation }: TabProps<"Dashboard">): ReactElement {
   const viewer = useViewer();
   const { user, yearId } = viewer;
   const { seen, age, error, refresh } = useDashboard(viewer);

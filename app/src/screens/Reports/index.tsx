@@ -3,14 +3,16 @@ import { CSV_MEDIA_TYPE } from "@textbook-tracker/domain";
 import { type ReactElement, useState } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 import { fetchReport, fetchReportCsv } from "../../api/reports";
-import { causeOf, LoadFailure } from "../../components/LoadFailure";
+import { LoadFailure } from "../../components/LoadFailure";
 import { Button, EmptyState, Screen, SkeletonCards } from "../../components/UI";
+import { YearGate } from "../../components/YearGate";
 import { space } from "../../constants/layout";
 import { strings } from "../../constants/strings";
 import { useRefetchAfterSync } from "../../hooks/useRefetchAfterSync";
 import { useScrollProps } from "../../hooks/useScrollProps";
 import { useViewer } from "../../hooks/useViewer";
 import { notify } from "../../state/notices";
+import { explainError } from "../../utils/explain";
 import { shareFile } from "../../utils/share";
 import { type Filters, ReportFilters } from "./components/ReportFilters";
 import { ColumnHeadings, ReportLine } from "./components/ReportTable";
@@ -18,6 +20,14 @@ import { ColumnHeadings, ReportLine } from "./components/ReportTable";
 const words = strings.figures.report;
 
 export function Reports(): ReactElement {
+  return (
+    <YearGate title={strings.common.tabs.Reports}>
+      <YearReport />
+    </YearGate>
+  );
+}
+
+function YearReport(): ReactElement {
   const { user, yearId, syncedAt } = useViewer();
   const [filters, setFilters] = useState<Filters>({ groupBy: "class", block: null, school: null });
   const { groupBy, block, school } = filters;
@@ -38,7 +48,7 @@ export function Reports(): ReactElement {
       const name = words.fileName(groupBy, yearId, (school ?? block)?.label);
       await shareFile(name, CSV_MEDIA_TYPE, await fetchReportCsv(query));
     },
-    onError: (error) => notify(words.shareFailed(causeOf(error)), "error"),
+    onError: (error) => notify(words.shareFailed(explainError(error)), "error"),
   });
 
   // Figures that could not be refreshed are put away, so that none is taken for current.

@@ -4,7 +4,7 @@ import { issueActivationCode } from "../../../api/admin";
 import { Button, Text } from "../../../components/UI";
 import { Field } from "../../../components/UI/Field";
 import { strings } from "../../../constants/strings";
-import { explainFailure } from "../kinds";
+import { explainError } from "../../../utils/explain";
 
 const words = strings.admin.codes;
 
@@ -18,7 +18,7 @@ export function ActivationCodeButton({ userId }: { userId: string }): ReactEleme
       label={words.give}
       hideLabel
       hint={data ? words.issued(data.expiresAt) : words.giveHint}
-      error={error ? explainFailure(error) : undefined}
+      error={error ? explainError(error) : undefined}
     >
       {data ? (
         <Text

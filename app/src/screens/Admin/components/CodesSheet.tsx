@@ -7,7 +7,7 @@ import { Banner, Card, Row, Text, Toggle } from "../../../components/UI";
 import { strings } from "../../../constants/strings";
 import { formatDate } from "../../../utils/format";
 import { shareFile } from "../../../utils/share";
-import { explainFailure } from "../kinds";
+import { explainError } from "../../../utils/explain";
 
 const words = strings.admin.codes;
 
@@ -33,7 +33,7 @@ export function CodesSheet({ onClose }: { onClose: () => void }): ReactElement {
     },
   });
   const failure =
-    making.error && (hasCodes ? strings.admin.files.notShared : explainFailure(making.error));
+    making.error && (hasCodes ? strings.admin.files.notShared : explainError(making.error));
 
   return (
     <Sheet

@@ -13,7 +13,8 @@ import { Banner, Button, Card, Text } from "../../../components/UI";
 import { inline } from "../../../constants/layout";
 import { strings } from "../../../constants/strings";
 import { shareFile } from "../../../utils/share";
-import { isOffline } from "../kinds";
+import { isUnreachable } from "../../../api/failure";
+import { explainError } from "../../../utils/explain";
 
 const words = strings.admin.files;
 
@@ -54,7 +55,7 @@ export function ColumnsCard({ kind }: { kind: RecordKind }): ReactElement {
       {sharing.error && (
         <Banner
           tone="error"
-          message={isOffline(sharing.error) ? strings.admin.offline : words.notShared}
+          message={isUnreachable(sharing.error) ? explainError(sharing.error) : words.notShared}
         />
       )}
     </Card>

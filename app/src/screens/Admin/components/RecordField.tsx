@@ -17,7 +17,8 @@ import { ChoiceChips, DateField, Picker, Text, TextField, Toggle } from "../../.
 import { Field } from "../../../components/UI/Field";
 import { inline } from "../../../constants/layout";
 import { strings } from "../../../constants/strings";
-import { describeRecord, explainFailure, fieldLabel, recordsKey } from "../kinds";
+import { explainError } from "../../../utils/explain";
+import { describeRecord, fieldLabel, recordsKey } from "../kinds";
 
 interface Props {
   kind: ListedKind;
@@ -60,7 +61,7 @@ function RecordPicker({ kind, isOptional, error, ...picker }: PickerProps): Reac
     <Picker
       {...picker}
       options={isOptional && !search ? [{ value: "", label: words.none }, ...options] : options}
-      error={error ?? (found.error ? explainFailure(found.error) : undefined)}
+      error={error ?? (found.error ? explainError(found.error) : undefined)}
       loading={found.isFetching}
       onSearch={setTyped}
     />

@@ -15,7 +15,8 @@ import { faultsOf, saveRecord } from "../../../api/admin";
 import { Sheet } from "../../../components/Modals";
 import { strings } from "../../../constants/strings";
 import { notify } from "../../../state/notices";
-import { explainFailure, recordsKey, startingValues } from "../kinds";
+import { explainError } from "../../../utils/explain";
+import { recordsKey, startingValues } from "../kinds";
 import { ActivationCodeButton } from "./ActivationCodeButton";
 import { RecordField } from "./RecordField";
 
@@ -71,11 +72,7 @@ export function RecordForm({ kind, record, preset, onClose }: Props): ReactEleme
       title={(record ? words.edit : words.add)(words.kinds[kind].one)}
       dirty={columns.some(({ name }) => textOf(name) !== (initial[name] ?? ""))}
       error={
-        faults.length > 0
-          ? words.fixFields
-          : saving.error
-            ? explainFailure(saving.error)
-            : undefined
+        faults.length > 0 ? words.fixFields : saving.error ? explainError(saving.error) : undefined
       }
       action={{ label: strings.common.save, busy: saving.isPending, onPress: save }}
       onClose={onClose}
