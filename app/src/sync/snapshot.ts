@@ -9,6 +9,7 @@ import {
   type UnitQuantities,
   type Year,
 } from "@textbook-tracker/domain";
+import { packScans, unpackScans, type PackedScans } from "./packedScans";
 
 interface Rows {
   years: Year;
@@ -60,7 +61,7 @@ export class Snapshot {
 
   restore(key: string, value: unknown): void {
     const [table, id = ""] = key.split("/");
-    if (table === "scans") this.keepScans(id, key, value as ScanEvent[]);
+    if (table === "scans") this.keepScans(id, key, unpackScans(value as PackedScans));
     else this.tableOf(table as Table).set(id, value as Rows[Table]);
   }
 
@@ -105,7 +106,7 @@ export class Snapshot {
         const value = scans.slice(start, start + SCANS_PER_VALUE);
         const key = `scans/${shipmentId}/${value[0]?.id}`;
         this.keepScans(shipmentId, key, value);
-        this.write(key, value);
+        this.write(key, packScans(value));
       }
     }
     return fresh;

@@ -87,3 +87,18 @@ test.each([
   await expectCountEverywhere(id, count, phone);
   expect(await counter.labelsNowKnown()).toEqual([]);
 });
+
+test("pulled scans of every kind are the same after a restart", async () => {
+  const [{ label }] = await world.addBundles(maths, 50);
+  const { phone, id } = await expectDelivery(world, [[maths, 60]], { labels: [label] });
+  for (const code of [maths.isbn, label, maths.isbn, label, "9780306406158"])
+    await phone.scan(id, code);
+  await phone.counter(id).undo((await phone.scan(id, maths.isbn)).eventId);
+  await phone.sync();
+  const events = () => new Set(phone.workspace.records.scanLog(id).events);
+  const before = events();
+  await phone.restart();
+  expect(before.size).toBe(7);
+  expect(events()).toEqual(before);
+  expect(countOf(phone.view(id).lines[0])).toBe(52);
+});

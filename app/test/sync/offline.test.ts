@@ -251,3 +251,17 @@ test.each([403, 409, 422])("work rejected with %i is kept, uncounted and unsent"
   await phone.restart();
   expect(phone.workspace.rejections).toEqual([]);
 });
+
+test("after a change of epoch, acknowledged work is sent again and applies once", async () => {
+  const { phone, id } = await receivedOffline();
+  phone.isOnline = true;
+  await phone.sync();
+  await phone.restart();
+  await world.sql("update sync_epoch set epoch = gen_random_uuid()");
+
+  await phone.sync();
+  await expectReceivedOnce(phone, id);
+  const [{ epoch }] = await world.sql("select epoch from sync_epoch");
+  const sent = await phone.storage.keys("sent/");
+  expect(sent).toEqual([expect.stringContaining(epoch)]);
+});

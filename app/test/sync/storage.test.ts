@@ -44,13 +44,13 @@ test("S6: 20,000 scans fit in 6 MB beside a catalogue, and outlast a restart", a
   expect(phone.view(id)).toMatchObject({ unsentCount: 0, lines: [{ scanned: 20_000 }] });
   expect((await world.consignment(id)).lines).toMatchObject([{ scanned: 20_000 }]);
 
-  // The pulled copies of those scans must not crowd out the receipt.
-  await phone.scan(id, maths.isbn, 100);
-  await phone.confirm(id, [[maths, 20_100]]);
+  // The pulled copies of those scans must not crowd out new ones.
+  await phone.scan(id, maths.isbn, 5000);
+  await phone.confirm(id, [[maths, 25_000]]);
   await phone.sync();
-  expect((await world.consignment(id)).receipts).toMatchObject([{ lines: [{ accepted: 20_100 }] }]);
+  expect((await world.consignment(id)).receipts).toMatchObject([{ lines: [{ accepted: 25_000 }] }]);
   expect(phone.workspace.isStorageFull).toBe(false);
-});
+}, 600_000);
 
 test("S6: the catalogue gives way to scans, and a scan that cannot be saved does not count", async () => {
   const { phone, id } = await expectDelivery(world, [[maths, 10_000]]);
