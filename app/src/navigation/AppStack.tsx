@@ -6,6 +6,9 @@ import { Account } from "../screens/Account";
 import { ConsignmentDetail } from "../screens/ConsignmentDetail";
 import { Consignments } from "../screens/Consignments";
 import { NewDispatch } from "../screens/NewDispatch";
+import { ConfirmReceipt } from "../screens/ConfirmReceipt";
+import { ReceiptSummary } from "../screens/ReceiptSummary";
+import { Count } from "../screens/Scan";
 import { Sync } from "../screens/Sync";
 import { Audit } from "../screens/Audit";
 import { AdminScreen } from "../screens/Admin";
@@ -25,6 +28,9 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="Consignments" component={Consignments} />
       <Stack.Screen name="ConsignmentDetail" component={ConsignmentDetail} />
       <Stack.Screen name="NewDispatch" component={NewDispatch} />
+      <Stack.Screen name="Count" component={Count} />
+      <Stack.Screen name="ConfirmReceipt" component={ConfirmReceipt} />
+      <Stack.Screen name="ReceiptSummary" component={ReceiptSummary} />
       <Stack.Screen name="Sync" component={Sync} />
       <Stack.Screen name="Account" component={Account} />
       {isAdmin && (

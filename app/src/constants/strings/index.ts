@@ -8,6 +8,7 @@ import { common } from "./common";
 import { figures } from "./figures";
 import { paper } from "./paper";
 import { tracking } from "./tracking";
+import { receiving } from "./receiving";
 import { signInPage } from "./signInPage";
 
 /** Every word that the user reads, by topic. */
@@ -22,5 +23,6 @@ export const strings = {
   figures,
   paper,
   tracking,
+  receiving,
   signInPage,
 };

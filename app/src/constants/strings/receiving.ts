@@ -1,0 +1,86 @@
+import type { MismatchReason } from "@textbook-tracker/domain";
+import { formatCount } from "../../utils/format";
+import { common } from "./common";
+
+export const receiving = {
+  choose: "Choose the consignment to count",
+  chooseAnother: "Choose another consignment",
+  nothingWaiting: "Nothing to count",
+  nothingWaitingHint: "Consignments sent to you show here after the phone syncs.",
+  adminHint: "Depots and schools count what they receive. The warehouse only dispatches.",
+  from: (number: string, sender: string): string => `${number} from ${sender}`,
+  countedOf: (counted: number, expected: number): string =>
+    `${formatCount(counted)} of ${common.copies(expected)} counted`,
+  missing: "This consignment is not on this phone",
+  missingHint: "It will show here after the phone syncs.",
+  closed: "Nothing more to count here",
+  open: "Open the consignment",
+
+  torchOn: "Turn the torch on",
+  torchOff: "Turn the torch off",
+  ready: "Ready for the next",
+  takeAway: "Take the book away",
+  lastRead: "Last read",
+  start: "Scan a book or a bundle",
+  startHint: "A book adds one copy. A bundle adds all of its copies.",
+  added: (copies: number): string => `+${common.copies(copies)}`,
+  flags: {
+    unknown: "Unknown code",
+    duplicate: "Already scanned",
+    foreign: "Not in this consignment",
+  },
+  notCounted: "Not counted",
+  undo: "Undo",
+  undone: "Undone",
+  whichTitle: "Which title is this?",
+  whichTitleHint: "These titles share one barcode. Your choice holds until you change it.",
+  countingAs: "The shared barcode counts as",
+  noTitleChosen: "No title was chosen. Scan the book again.",
+
+  unknownTitle: "Unknown title",
+  fraction: (counted: number, expected: number): string =>
+    `${formatCount(counted)}/${formatCount(expected)}`,
+  sources: (scanned: number, byHand: number): string =>
+    `${formatCount(scanned)} scanned` +
+    (byHand ? ` · ${formatCount(Math.abs(byHand))} ${byHand > 0 ? "added" : "removed"} by hand` : ""),
+  complete: "Complete",
+  short: (copies: number): string => `${formatCount(copies)} short`,
+  excess: (copies: number): string => `${formatCount(copies)} more than sent`,
+  damagedCopies: (copies: number): string => `${formatCount(copies)} damaged`,
+  edit: "Count or damage",
+  count: "Counted",
+
+  confirm: "Confirm receipt",
+  submit: "Submit receipt",
+  expectedAndCounted: (expected: number, counted: number): string =>
+    `Expected ${formatCount(expected)} · Counted ${formatCount(counted)}`,
+  asSent: "As sent",
+  change: "Change",
+  accepted: "Accepted",
+  acceptedHint: "Include the damaged copies.",
+  damaged: "Damaged",
+  reason: "Reason",
+  remark: "Remark",
+  remarkStarts: {
+    short: "Fewer copies arrived than were sent.",
+    excess: "More copies arrived than were sent.",
+    wet: "Copies arrived wet.",
+    torn: "Copies arrived torn.",
+    misprint: "Copies are misprinted.",
+    other: "",
+  } satisfies Record<MismatchReason, string>,
+  raisedByHand: (copies: number): string =>
+    `${common.copies(copies)} more than you counted will be recorded as entered by hand.`,
+  toFix: (titles: number): string =>
+    `Check the ${titles === 1 ? "title" : `${formatCount(titles)} titles`} marked in red.`,
+  draftNotKept: "This form could not be kept on the phone. Submit it before you leave.",
+
+  savedOnPhone: "Saved on this phone",
+  savedOnPhoneHint: "It will be sent when there is a signal.",
+  rejected: "Your receipt was not applied",
+  noReceipt: "No receipt yet",
+  noReceiptHint: "It shows here once the consignment is confirmed.",
+  acceptedOf: (accepted: number, expected: number): string =>
+    `${formatCount(accepted)} of ${common.copies(expected)} accepted`,
+  share: "Share as PDF",
+};

@@ -1,0 +1,148 @@
+import { countOf, mismatchOf } from "@textbook-tracker/domain";
+import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
+import { type ScrollView, StyleSheet, View } from "react-native";
+import { OfflineBanner } from "../../components/OfflineBanner";
+import { Banner, Button, Screen, SkeletonCards } from "../../components/UI";
+import { space } from "../../constants/layout";
+import { strings } from "../../constants/strings";
+import { useCounter, useDirectory, useUser } from "../../hooks/useRecords";
+import { clearDraft, readDraft, writeDraft } from "../../kv/drafts";
+import type { StackProps } from "../../navigation/routes";
+import { notify } from "../../state/notices";
+import type { ConsignmentView } from "../../sync/records";
+import { explainError } from "../../utils/explain";
+import { WhileOpen } from "../Scan/components/WhileOpen";
+import { nameOfConsignment, nameOfTitle } from "../Scan/wording";
+import { LineForm } from "./components/LineForm";
+import { decide, errorsOf, type LineDraft, type ReceiptDraft } from "./draft";
+
+const words = strings.receiving;
+
+export function ConfirmReceipt({ navigation, route }: StackProps<"ConfirmReceipt">): ReactElement {
+  const { shipmentId } = route.params;
+  return (
+    <WhileOpen
+      title={words.confirm}
+      shipmentId={shipmentId}
+      onLeave={() => navigation.popTo("ConsignmentDetail", { shipmentId })}
+    >
+      {(consignment) => (
+        <ReceiptForm
+          key={`${shipmentId}/${consignment.revision}`}
+          consignment={consignment}
+          onSaved={() => navigation.replace("ReceiptSummary", { shipmentId })}
+        />
+      )}
+    </WhileOpen>
+  );
+}
+
+interface Props {
+  consignment: ConsignmentView;
+  onSaved: () => void;
+}
+
+function ReceiptForm({ consignment, onSaved }: Props): ReactElement {
+  const userId = useUser().id;
+  const { titles } = useDirectory();
+  const counter = useCounter(consignment.id);
+  const form = `receipt/${consignment.id}/${consignment.revision}`;
+  const [draft, setDraft] = useState<ReceiptDraft | null>(null);
+  const [hasTried, setHasTried] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const scroller = useRef<ScrollView>(null);
+  const cards = useRef(new Map<string, View | null>());
+  const top = useRef<View>(null);
+  // Differences come first. The order is fixed on opening, so that nothing moves while typing.
+  const [matching] = useState(
+    () =>
+      new Set(
+        consignment.lines
+          .filter((line) => !mismatchOf(line.expected, { accepted: countOf(line), damaged: line.markedDamaged }))
+          .map((line) => line.titleId),
+      ),
+  );
+
+  useEffect(() => {
+    readDraft<ReceiptDraft>(userId, form).then(
+      (kept) => setDraft(kept ?? {}),
+      () => setDraft({}),
+    );
+  }, [userId, form]);
+
+  useEffect(() => {
+    if (draft && Object.keys(draft).length > 0)
+      writeDraft(userId, form, draft).catch(() => notify(words.draftNotKept, "warning"));
+  }, [userId, form, draft]);
+
+  const change = useCallback((titleId: string, changes: LineDraft): void => {
+    setDraft((all) => ({ ...all, [titleId]: { ...all?.[titleId], ...changes } }));
+  }, []);
+
+  const lines = [...consignment.lines].sort(
+    (a, b) => Number(matching.has(a.titleId)) - Number(matching.has(b.titleId)),
+  );
+  const faulty = lines.filter((line) => Object.keys(errorsOf(line, draft?.[line.titleId])).length);
+
+  async function submit(): Promise<void> {
+    setHasTried(true);
+    if (faulty[0]) {
+      if (top.current)
+        cards.current
+          .get(faulty[0].titleId)
+          ?.measureLayout(top.current, (_x, y) => scroller.current?.scrollTo({ y }));
+      return;
+    }
+    setBusy(true);
+    try {
+      await counter.confirm(consignment.lines.map((line) => decide(line, draft?.[line.titleId])));
+      // A draft that stays behind is harmless: it belongs to a revision that is now closed.
+      clearDraft(userId, form).catch(() => undefined);
+      onSaved();
+    } catch (error) {
+      setFailure(explainError(error));
+      setBusy(false);
+    }
+  }
+
+  const problem = hasTried && faulty.length ? words.toFix(faulty.length) : failure;
+  return (
+    <Screen
+      title={words.confirm}
+      subtitle={nameOfConsignment(consignment)}
+      scrollRef={scroller}
+      footer={
+        <>
+          {problem ? <Banner tone="error" message={problem} /> : null}
+          <Button label={words.submit} busy={busy} disabled={!draft} onPress={() => void submit()} />
+        </>
+      }
+    >
+      <OfflineBanner />
+      {draft ? (
+        <View ref={top} collapsable={false} style={styles.lines}>
+          {lines.map((line) => (
+            <View
+              key={line.titleId}
+              collapsable={false}
+              ref={(card) => void cards.current.set(line.titleId, card)}
+            >
+              <LineForm
+                name={nameOfTitle(titles, line.titleId)}
+                line={line}
+                draft={draft[line.titleId]}
+                hasTried={hasTried}
+                onChange={change}
+              />
+            </View>
+          ))}
+        </View>
+      ) : (
+        <SkeletonCards />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: space.md } });

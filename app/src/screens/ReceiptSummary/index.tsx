@@ -1,0 +1,107 @@
+import { currentReceipt, mismatchOf, receivedLines } from "@textbook-tracker/domain";
+import type { ReactElement } from "react";
+import { Banner, Button, Card, DetailRow, EmptyState, Screen, Text } from "../../components/UI";
+import { strings } from "../../constants/strings";
+import { useConsignment, useDirectory, useFromWorkspace } from "../../hooks/useRecords";
+import type { StackProps } from "../../navigation/routes";
+import { sumOf } from "../../paper/page";
+import { receiptSummaryFileName, receiptSummaryHtml } from "../../paper/receiptSummary";
+import { notify } from "../../state/notices";
+import { explainError } from "../../utils/explain";
+import { formatDateTime } from "../../utils/format";
+import { shareDocument } from "../../utils/share";
+import { MismatchTags } from "../ConfirmReceipt/components/MismatchTags";
+import { nameOfConsignment, nameOfTitle } from "../Scan/wording";
+
+const words = strings.receiving;
+const printed = strings.paper.receipt;
+
+export function ReceiptSummary({ navigation, route }: StackProps<"ReceiptSummary">): ReactElement {
+  const { shipmentId } = route.params;
+  const consignment = useConsignment(shipmentId);
+  const { titles } = useDirectory();
+  const rejection = useFromWorkspace(({ rejections }) =>
+    rejections.findLast(
+      ({ item }) =>
+        item.kind === "receipt" &&
+        item.payload.shipmentId === shipmentId &&
+        (!consignment || !currentReceipt(consignment) || item.payload.revision === consignment.revision),
+    ),
+  );
+  const receipt = consignment && currentReceipt(consignment);
+  const done = (
+    <Button
+      label={strings.common.done}
+      onPress={() => navigation.popTo("ConsignmentDetail", { shipmentId })}
+    />
+  );
+
+  if (!consignment || !receipt) {
+    return (
+      <Screen title={printed.heading} footer={done}>
+        {rejection ? (
+          <EmptyState icon="close-circle-outline" tone="error" title={words.rejected} message={rejection.refusal.message} />
+        ) : (
+          <EmptyState icon="receipt-outline" title={words.noReceipt} message={words.noReceiptHint} />
+        )}
+      </Screen>
+    );
+  }
+
+  const isOnServer = !consignment.unsentStepIds.has(receipt.id);
+  const confirmedBy = consignment.people[receipt.byUser] ?? consignment.to.name;
+  const summary = { consignment, receipt, titles, confirmedBy, isOnServer };
+  const received = receivedLines(consignment);
+  const rows = consignment.lines
+    .flatMap(({ titleId, expected }) => {
+      const line = received.get(titleId);
+      return line ? [{ ...line, expected, mismatch: mismatchOf(expected, line) }] : [];
+    })
+    .sort((a, b) => Number(!a.mismatch) - Number(!b.mismatch));
+  const differing = rows.filter((row) => row.mismatch).length;
+
+  function share(): void {
+    shareDocument(receiptSummaryFileName(summary), receiptSummaryHtml(summary)).catch(
+      (error: unknown) => notify(explainError(error), "error"),
+    );
+  }
+
+  return (
+    <Screen
+      title={printed.heading}
+      subtitle={nameOfConsignment(consignment)}
+      footer={
+        <>
+          <Button variant="dashed" icon="share-outline" label={words.share} onPress={share} />
+          {done}
+        </>
+      }
+    >
+      {rejection ? (
+        <Banner tone="error" title={words.rejected} message={rejection.refusal.message} />
+      ) : isOnServer ? (
+        <Banner tone="success" icon="cloud-done-outline" message={printed.onServer} />
+      ) : (
+        <Banner tone="warning" icon="phone-portrait-outline" title={words.savedOnPhone} message={words.savedOnPhoneHint} />
+      )}
+      <Card>
+        <Text variant="figure">
+          {words.acceptedOf(sumOf(rows, (row) => row.accepted), sumOf(rows, (row) => row.expected))}
+        </Text>
+        <Text variant="label" tone={differing ? "warning" : "success"}>
+          {differing ? printed.differences(differing) : printed.allAsSent}
+        </Text>
+        <DetailRow icon="person-outline" text={confirmedBy} />
+        <DetailRow icon="time-outline" text={formatDateTime(receipt.clientAt)} />
+      </Card>
+      {rows.map(({ titleId, accepted, expected, mismatch, remark }) => (
+        <Card key={titleId}>
+          <Text variant="cardTitle">{nameOfTitle(titles, titleId)}</Text>
+          <Text>{words.acceptedOf(accepted, expected)}</Text>
+          <MismatchTags mismatch={mismatch} />
+          {remark ? <Text tone="muted">{remark}</Text> : null}
+        </Card>
+      ))}
+    </Screen>
+  );
+}
