@@ -64,7 +64,10 @@ test("Acceptance 5: a bundle label counts once, and again only after Undo", asyn
 });
 
 test("Acceptance 6, Acceptance 11: with the camera denied, typed codes count or are flagged", async () => {
-  const { page, enter, sees, press, expectOnServer } = await receive(40, "count", { camera: "denied", colorScheme: "dark" });
+  const { page, enter, sees, press, expectOnServer } = await receive(40, "count", {
+    camera: "denied",
+    colorScheme: "dark",
+  });
   await sees("Camera access is off");
   await enter(app.titles[0].isbn);
   await enter("9780306406158");

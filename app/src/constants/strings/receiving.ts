@@ -42,7 +42,9 @@ export const receiving = {
     `${formatCount(counted)}/${formatCount(expected)}`,
   sources: (scanned: number, byHand: number): string =>
     `${formatCount(scanned)} scanned` +
-    (byHand ? ` · ${formatCount(Math.abs(byHand))} ${byHand > 0 ? "added" : "removed"} by hand` : ""),
+    (byHand
+      ? ` · ${formatCount(Math.abs(byHand))} ${byHand > 0 ? "added" : "removed"} by hand`
+      : ""),
   complete: "Complete",
   short: (copies: number): string => `${formatCount(copies)} short`,
   excess: (copies: number): string => `${formatCount(copies)} more than sent`,

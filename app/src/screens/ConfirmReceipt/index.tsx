@@ -59,7 +59,10 @@ function ReceiptForm({ consignment, onSaved }: Props): ReactElement {
     () =>
       new Set(
         consignment.lines
-          .filter((line) => !mismatchOf(line.expected, { accepted: countOf(line), damaged: line.markedDamaged }))
+          .filter(
+            (line) =>
+              !mismatchOf(line.expected, { accepted: countOf(line), damaged: line.markedDamaged }),
+          )
           .map((line) => line.titleId),
       ),
   );
@@ -115,7 +118,12 @@ function ReceiptForm({ consignment, onSaved }: Props): ReactElement {
       footer={
         <>
           {problem ? <Banner tone="error" message={problem} /> : null}
-          <Button label={words.submit} busy={busy} disabled={!draft} onPress={() => void submit()} />
+          <Button
+            label={words.submit}
+            busy={busy}
+            disabled={!draft}
+            onPress={() => void submit()}
+          />
         </>
       }
     >

@@ -25,7 +25,9 @@ export function ReceiptSummary({ navigation, route }: StackProps<"ReceiptSummary
       ({ item }) =>
         item.kind === "receipt" &&
         item.payload.shipmentId === shipmentId &&
-        (!consignment || !currentReceipt(consignment) || item.payload.revision === consignment.revision),
+        (!consignment ||
+          !currentReceipt(consignment) ||
+          item.payload.revision === consignment.revision),
     ),
   );
   const receipt = consignment && currentReceipt(consignment);
@@ -40,9 +42,18 @@ export function ReceiptSummary({ navigation, route }: StackProps<"ReceiptSummary
     return (
       <Screen title={printed.heading} footer={done}>
         {rejection ? (
-          <EmptyState icon="close-circle-outline" tone="error" title={words.rejected} message={rejection.refusal.message} />
+          <EmptyState
+            icon="close-circle-outline"
+            tone="error"
+            title={words.rejected}
+            message={rejection.refusal.message}
+          />
         ) : (
-          <EmptyState icon="receipt-outline" title={words.noReceipt} message={words.noReceiptHint} />
+          <EmptyState
+            icon="receipt-outline"
+            title={words.noReceipt}
+            message={words.noReceiptHint}
+          />
         )}
       </Screen>
     );
@@ -82,11 +93,19 @@ export function ReceiptSummary({ navigation, route }: StackProps<"ReceiptSummary
       ) : isOnServer ? (
         <Banner tone="success" icon="cloud-done-outline" message={printed.onServer} />
       ) : (
-        <Banner tone="warning" icon="phone-portrait-outline" title={words.savedOnPhone} message={words.savedOnPhoneHint} />
+        <Banner
+          tone="warning"
+          icon="phone-portrait-outline"
+          title={words.savedOnPhone}
+          message={words.savedOnPhoneHint}
+        />
       )}
       <Card>
         <Text variant="figure">
-          {words.acceptedOf(sumOf(rows, (row) => row.accepted), sumOf(rows, (row) => row.expected))}
+          {words.acceptedOf(
+            sumOf(rows, (row) => row.accepted),
+            sumOf(rows, (row) => row.expected),
+          )}
         </Text>
         <Text variant="label" tone={differing ? "warning" : "success"}>
           {differing ? printed.differences(differing) : printed.allAsSent}

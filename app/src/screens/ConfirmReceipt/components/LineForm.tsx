@@ -7,7 +7,15 @@ import {
 } from "@textbook-tracker/domain";
 import { memo, type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Banner, Button, Card, ChoiceChips, NumberField, Text, TextField } from "../../../components/UI";
+import {
+  Banner,
+  Button,
+  Card,
+  ChoiceChips,
+  NumberField,
+  Text,
+  TextField,
+} from "../../../components/UI";
 import { inline } from "../../../constants/layout";
 import { strings } from "../../../constants/strings";
 import { decide, errorsOf, withReason, type LineDraft } from "../draft";
@@ -28,7 +36,13 @@ interface Props {
   onChange: (titleId: string, changes: LineDraft) => void;
 }
 
-export const LineForm = memo(function LineForm({ name, line, draft, hasTried, onChange }: Props): ReactElement {
+export const LineForm = memo(function LineForm({
+  name,
+  line,
+  draft,
+  hasTried,
+  onChange,
+}: Props): ReactElement {
   const [isOpened, setIsOpened] = useState(false);
   const count = countOf(line);
   const decision = decide(line, draft);
@@ -64,12 +78,16 @@ export const LineForm = memo(function LineForm({ name, line, draft, hasTried, on
             error={errors.accepted}
             onChange={(value) => change({ accepted: { value, insteadOf: count } })}
           />
-          {decision.accepted > count && <Banner message={words.raisedByHand(decision.accepted - count)} />}
+          {decision.accepted > count && (
+            <Banner message={words.raisedByHand(decision.accepted - count)} />
+          )}
           <NumberField
             label={words.damaged}
             value={decision.damaged}
             error={errors.damaged}
-            onChange={(value) => change({ damaged: { value, insteadOf: Math.max(0, line.markedDamaged) } })}
+            onChange={(value) =>
+              change({ damaged: { value, insteadOf: Math.max(0, line.markedDamaged) } })
+            }
           />
         </>
       )}
