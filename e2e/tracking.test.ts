@@ -1,6 +1,6 @@
 import { consignmentNumber } from "@textbook-tracker/domain";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
-import { dispatchItem, isbnScans, manualEntry, receiptItem } from "../server/test/support/items";
+import { isbnScans, manualEntry, receiptItem } from "../server/test/support/items";
 import { signIn, startApp, type App } from "./support/app";
 import { openPhone } from "./support/browser";
 
@@ -137,12 +137,16 @@ test("a cancellation made offline is only a request until the server has it", as
   await expectStatus(id, "cancelled");
 });
 
-test("reopening needs a connection, and keeps the remark until there is one", async () => {
-  const [title] = app.titles;
-  const id = await app.admin.apply(dispatchItem(app.otherDepot, [[title, 10]]));
-  await app.otherOfficial.apply(manualEntry(id, title, 10), receiptItem(id, [[title, 10]]));
+test("an admin finds a school's consignment and reopens it, but only with a connection", async () => {
+  const { id } = await shortReceipt();
   const { page, context } = await phoneOf(app.admin);
-  await openConsignment(page, id);
+  await tap(page, /^Consignments/);
+  await tap(page, "Whole state");
+  await page
+    .getByLabel("Search by number or place", { exact: true })
+    .last()
+    .fill(consignmentNumber(id));
+  await tap(page, new RegExp(consignmentNumber(id)));
   await tap(page, "Reopen");
   await page.getByLabel("Remark").fill("One more box was found");
   await context.setOffline(true);

@@ -1,3 +1,4 @@
+import { summarize, type ConsignmentSummary } from "@textbook-tracker/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { inline } from "../constants/layout";
@@ -9,21 +10,27 @@ import { DetailRow, Tag } from "./UI";
 
 const words = strings.tracking;
 
+export type Facts = ConsignmentView | ConsignmentSummary;
+
 /** Where a consignment stands, whom it is between and how big it is. Goes inside a card. */
-export function ConsignmentFacts({ consignment }: { consignment: ConsignmentView }): ReactElement {
-  const { status, isCancelRequested, unsentCount, from, to, lines, dispatchedAt } = consignment;
-  const copies = strings.common.copies(lines.reduce((sum, line) => sum + line.expected, 0));
+export function ConsignmentFacts({ consignment }: { consignment: Facts }): ReactElement {
+  const { status, from, to, dispatchedAt } = consignment;
+  const held = "lines" in consignment ? consignment : undefined;
+  const { lineCount, expected } = "lines" in consignment ? summarize(consignment) : consignment;
+  const copies = strings.common.copies(expected);
   return (
     <>
       <View style={styles.tags}>
-        <StatusTag status={status} isCancelRequested={isCancelRequested} />
-        {unsentCount > 0 && <Tag tone="accent" icon="cloud-upload-outline" label={words.unsent} />}
+        <StatusTag status={status} isCancelRequested={held?.isCancelRequested} />
+        {held && held.unsentCount > 0 && (
+          <Tag tone="accent" icon="cloud-upload-outline" label={words.unsent} />
+        )}
       </View>
       <DetailRow icon="business-outline" text={words.from(from.name)} />
       <DetailRow icon="location-outline" text={words.to(to.name)} />
       <DetailRow
         icon="book-outline"
-        text={[words.titles(lines.length), copies, formatDate(dispatchedAt)].join(" · ")}
+        text={[words.titles(lineCount), copies, formatDate(dispatchedAt)].join(" · ")}
       />
     </>
   );

@@ -5,6 +5,7 @@ import { useUser } from "../hooks/useRecords";
 import { Account } from "../screens/Account";
 import { ConsignmentDetail } from "../screens/ConsignmentDetail";
 import { Consignments } from "../screens/Consignments";
+import { StateSearch } from "../screens/Consignments/StateSearch";
 import { NewDispatch } from "../screens/NewDispatch";
 import { ConfirmReceipt } from "../screens/ConfirmReceipt";
 import { ReceiptSummary } from "../screens/ReceiptSummary";
@@ -35,6 +36,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="Account" component={Account} />
       {isAdmin && (
         <>
+          <Stack.Screen name="StateSearch" component={StateSearch} />
           <Stack.Screen name="Audit" component={Audit} />
           <Stack.Screen name="Admin" component={AdminScreen} />
           <Stack.Screen name="AdminRecords" component={AdminRecordsScreen} />

@@ -33,6 +33,7 @@ export const linking: LinkingOptions<StackRoutes> = {
         parse: { replaces: readReplacement },
         stringify: { replaces: writeReplacement },
       },
+      StateSearch: "state-consignments",
       BulkDispatch: "dispatch/bulk",
       Labels: "labels",
       TraceBundle: "trace",

@@ -21,6 +21,7 @@ export type StackRoutes = {
   Consignments: { filter?: string } | undefined;
   ConsignmentDetail: { shipmentId: string };
   NewDispatch: { replaces?: Replacement } | undefined;
+  StateSearch: undefined;
   BulkDispatch: undefined;
   Labels: undefined;
   TraceBundle: undefined;

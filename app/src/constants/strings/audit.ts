@@ -1,3 +1,4 @@
+import { tracking } from "./tracking";
 import type { AuditEntity, AuditEntry } from "@textbook-tracker/domain";
 
 const entities: Record<AuditEntity, string> = {
@@ -74,12 +75,7 @@ const fields: Record<string, string> = {
 
 /** For the columns that hold one of a few fixed words. */
 const values: Record<string, string> = {
-  draft: "Draft",
-  dispatched: "Dispatched",
-  in_transit: "In transit",
-  received: "Received",
-  received_discrepancy: "Received with discrepancy",
-  cancelled: "Cancelled",
+  ...tracking.status,
   state_admin: "State admin",
   block_official: "Block official",
   school_staff: "School staff",

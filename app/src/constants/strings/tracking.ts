@@ -23,6 +23,7 @@ export const tracking = {
     title: "Consignments",
     filter: "Status",
     all: "All",
+    wholeState: "Whole state",
     toReceive: "To receive",
     unresolved: "To resolve",
     search: "Search by number or place",

@@ -22,10 +22,11 @@ import {
   ErrorState,
   Screen,
   SectionTitle,
+  SkeletonCards,
   Text,
 } from "../../components/UI";
 import { strings } from "../../constants/strings";
-import { useConsignment, useWorkspace } from "../../hooks/useRecords";
+import { useWorkspace } from "../../hooks/useRecords";
 import { useTitleName } from "../../hooks/useTitleName";
 import type { StackProps } from "../../navigation/routes";
 import { notify } from "../../state/notices";
@@ -36,6 +37,7 @@ import { LineCard } from "./components/LineCard";
 import { StepSheet, type Step } from "./components/StepSheet";
 import { Timeline } from "./components/Timeline";
 import { printNote } from "./printNote";
+import { useShownConsignment } from "./useShownConsignment";
 
 const words = strings.tracking.detail;
 
@@ -54,18 +56,22 @@ export function ConsignmentDetail({
 }: StackProps<"ConsignmentDetail">): ReactElement {
   const { shipmentId } = route.params;
   const workspace = useWorkspace();
-  const consignment = useConsignment(shipmentId);
+  const { consignment, isLoading } = useShownConsignment(shipmentId);
   const nameOf = useTitleName();
   const [step, setStep] = useState<Step | null>(null);
 
   if (!consignment) {
     return (
       <Screen title={words.title}>
-        <ErrorState
-          title={words.missing}
-          message={words.missingHint}
-          onRetry={() => void syncNow()}
-        />
+        {isLoading ? (
+          <SkeletonCards />
+        ) : (
+          <ErrorState
+            title={words.missing}
+            message={words.missingHint}
+            onRetry={() => void syncNow()}
+          />
+        )}
       </Screen>
     );
   }
@@ -123,7 +129,7 @@ export function ConsignmentDetail({
         )}
         <Text variant="label">{whatComesNext(consignment, user)}</Text>
       </Card>
-      {isReceived(status) && (
+      {isReceived(status) && workspace.records.consignment(shipmentId) && (
         <Button
           variant="dashed"
           icon="document-text-outline"

@@ -1,26 +1,23 @@
-import { consignmentNumber, mayDispatch } from "@textbook-tracker/domain";
+import { mayDispatch } from "@textbook-tracker/domain";
 import { useMemo, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { ConsignmentFacts } from "../../components/ConsignmentFacts";
 import { OfflineBanner } from "../../components/OfflineBanner";
-import { statusLabel } from "../../components/StatusTag";
 import {
   Button,
-  Card,
   EmptyState,
   FilterPills,
   Screen,
   SearchField,
   SkeletonCards,
-  Text,
 } from "../../components/UI";
 import { YearPicker } from "../../components/YearPicker";
-import { space } from "../../constants/layout";
+import { inline, space } from "../../constants/layout";
 import { strings } from "../../constants/strings";
 import { useConsignments, useFromWorkspace, useUser, useYearId } from "../../hooks/useRecords";
 import { useScrollProps } from "../../hooks/useScrollProps";
 import type { StackProps } from "../../navigation/routes";
 import { syncNow, useSync } from "../../state/sync";
+import { ConsignmentCard } from "./ConsignmentCard";
 import { byUrgency, filtersFor, matching } from "./filters";
 
 const words = strings.tracking;
@@ -88,6 +85,14 @@ export function Consignments({ navigation, route }: StackProps<"Consignments">):
             <OfflineBanner />
             <View style={styles.year}>
               <YearPicker />
+              {user.role === "state_admin" && (
+                <Button
+                  variant="text"
+                  icon="globe-outline"
+                  label={words.list.wholeState}
+                  onPress={() => navigation.navigate("StateSearch")}
+                />
+              )}
             </View>
             <SearchField label={words.list.search} value={search} onChangeText={setSearch} />
             <FilterPills
@@ -99,23 +104,13 @@ export function Consignments({ navigation, route }: StackProps<"Consignments">):
           </View>
         }
         ListEmptyComponent={!hasSynced && isSyncing ? <SkeletonCards /> : empty}
-        renderItem={({ item }) => (
-          <Card
-            label={[
-              consignmentNumber(item.id),
-              statusLabel(item),
-              words.from(item.from.name),
-              words.to(item.to.name),
-            ].join(", ")}
-            onPress={() => navigation.navigate("ConsignmentDetail", { shipmentId: item.id })}
-          >
-            <Text variant="cardTitle">{consignmentNumber(item.id)}</Text>
-            <ConsignmentFacts consignment={item} />
-          </Card>
-        )}
+        renderItem={({ item }) => <ConsignmentCard consignment={item} />}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.md }, year: { alignSelf: "flex-start" } });
+const styles = StyleSheet.create({
+  header: { gap: space.md },
+  year: { ...inline, flexWrap: "wrap", justifyContent: "space-between" },
+});

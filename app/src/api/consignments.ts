@@ -1,0 +1,17 @@
+import {
+  consignmentLookupSchema,
+  consignmentPageSchema,
+  type Consignment,
+  type ConsignmentPage,
+  type ConsignmentQuery,
+} from "@textbook-tracker/domain";
+import { client } from "./client";
+
+export async function searchConsignments(params: ConsignmentQuery): Promise<ConsignmentPage> {
+  return consignmentPageSchema.parse((await client.get("/api/consignments", { params })).data);
+}
+
+export async function lookUpConsignment(id: string): Promise<Consignment> {
+  const { data } = await client.get<unknown>(`/api/consignments/${encodeURIComponent(id)}`);
+  return consignmentLookupSchema.parse(data).consignment;
+}
