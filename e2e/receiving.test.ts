@@ -1,4 +1,7 @@
+import { randomBytes } from "node:crypto";
+import { makeLabel } from "@textbook-tracker/domain";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { item } from "../server/test/support/items";
 import { signIn, startApp, type App } from "./support/app";
 import { openPhone } from "./support/browser";
 
@@ -108,4 +111,31 @@ test("a short receipt needs a remark, survives a reload, and waits on the phone 
   await page.goto(`/consignments/${id}/count`);
   await sees("This consignment has already been received.");
   expect(faults).toEqual([]);
+});
+
+test("a label that was unknown counts only when the teacher says so", async () => {
+  const { page, enter, sees, press, expectOnServer } = await receive(100, "count");
+  const label = makeLabel(randomBytes);
+  await enter(label);
+  await sees("Unknown code");
+  await app.addBundles(app.titles[0], 50, [label]);
+  await page.reload();
+  await sees(`The label ${label} is now known`);
+  await sees("0/100");
+  await press("Count it now");
+  await sees("50/100");
+  await expectOnServer({ scanned: 50 });
+  await press("Done");
+  await page.getByRole("button", { name: "Confirm receipt" }).waitFor();
+});
+
+test("the summary shows that a receipt made offline met a cancelled consignment", async () => {
+  const { page, context, id, sees, press } = await receive(10, "confirm");
+  await page.getByRole("textbox", { name: "Accepted" }).fill("10");
+  await context.setOffline(true);
+  await press("Submit receipt");
+  await sees("Saved on this phone");
+  await app.official.apply(item("cancel", { shipmentId: id }));
+  await context.setOffline(false);
+  await sees("Your receipt was not applied");
 });

@@ -35,6 +35,11 @@ export const receiving = {
   whichTitle: "Which title is this?",
   whichTitleHint: "These titles share one barcode. Your choice holds until you change it.",
   countingAs: "The shared barcode counts as",
+  nowKnown: (label: string): string => `The label ${label} is now known`,
+  nowKnownHint: (copies: number, title: string): string =>
+    `It holds ${common.copies(copies)} of ${title}, and has not been counted.`,
+  countNow: "Count it now",
+  enteredAlready: "I entered these by hand",
   noTitleChosen: "No title was chosen. Scan the book again.",
 
   unknownTitle: "Unknown title",
@@ -74,7 +79,7 @@ export const receiving = {
   raisedByHand: (copies: number): string =>
     `${common.copies(copies)} more than you counted will be recorded as entered by hand.`,
   toFix: (titles: number): string =>
-    `Check the ${titles === 1 ? "title" : `${formatCount(titles)} titles`} marked in red.`,
+    `${titles === 1 ? "1 title needs" : `${formatCount(titles)} titles need`} a remark or a correction.`,
   draftNotKept: "This form could not be kept on the phone. Submit it before you leave.",
 
   savedOnPhone: "Saved on this phone",

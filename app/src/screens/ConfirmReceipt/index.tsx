@@ -1,6 +1,6 @@
 import { countOf, mismatchOf } from "@textbook-tracker/domain";
 import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
-import { type ScrollView, StyleSheet, View } from "react-native";
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { Banner, Button, Screen, SkeletonCards } from "../../components/UI";
 import { space } from "../../constants/layout";
@@ -11,6 +11,7 @@ import type { StackProps } from "../../navigation/routes";
 import { notify } from "../../state/notices";
 import type { ConsignmentView } from "../../sync/records";
 import { explainError } from "../../utils/explain";
+import { LateLabels } from "../Scan/components/LateLabels";
 import { WhileOpen } from "../Scan/components/WhileOpen";
 import { nameOfConsignment, nameOfTitle } from "../Scan/wording";
 import { LineForm } from "./components/LineForm";
@@ -51,6 +52,7 @@ function ReceiptForm({ consignment, onSaved }: Props): ReactElement {
   const [hasTried, setHasTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
+  const windowHeight = useWindowDimensions().height;
   const scroller = useRef<ScrollView>(null);
   const cards = useRef(new Map<string, View | null>());
   const top = useRef<View>(null);
@@ -91,10 +93,13 @@ function ReceiptForm({ consignment, onSaved }: Props): ReactElement {
   async function submit(): Promise<void> {
     setHasTried(true);
     if (faulty[0]) {
+      // The remark is at the foot of its card.
       if (top.current)
         cards.current
           .get(faulty[0].titleId)
-          ?.measureLayout(top.current, (_x, y) => scroller.current?.scrollTo({ y }));
+          ?.measureLayout(top.current, (_x, y, _width, height) =>
+            scroller.current?.scrollTo({ y: y + Math.max(0, height - windowHeight / 2) }),
+          );
       return;
     }
     setBusy(true);
@@ -128,6 +133,7 @@ function ReceiptForm({ consignment, onSaved }: Props): ReactElement {
       }
     >
       <OfflineBanner />
+      <LateLabels counter={counter} />
       {draft ? (
         <View ref={top} collapsable={false} style={styles.lines}>
           {lines.map((line) => (

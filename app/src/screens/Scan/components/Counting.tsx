@@ -15,6 +15,7 @@ import { useReads } from "../useReads";
 import { nameOfConsignment, nameOfTitle } from "../wording";
 import { CountSheet } from "./CountSheet";
 import { LastReadCard } from "./LastReadCard";
+import { LateLabels } from "./LateLabels";
 import { TallyCard } from "./TallyCard";
 import { Viewfinder } from "./Viewfinder";
 
@@ -83,6 +84,7 @@ export function Counting({ consignment, onDone, action }: Props): ReactElement {
               titleName={lastTitleId && nameOf(lastTitleId)}
               onUndo={reads.undo}
             />
+            <LateLabels counter={counter} />
             {reads.choices.map((choice) => (
               <ChoiceChips
                 key={choice.isbn}
