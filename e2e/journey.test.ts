@@ -142,3 +142,36 @@ test("Acceptance 9: a receipt made offline for a cancelled consignment is reject
   await see(page, "Everything on this phone has reached the server");
   expect(await app.consignment(id)).toMatchObject({ status: "cancelled", receipts: [] });
 });
+
+test("Acceptance 8: 30 scans and a receipt made offline all reach the server when the signal returns", async () => {
+  const teacher = await app.addSchool();
+  const [, second, third] = app.titles;
+  const id = await app.send(teacher.unit, [
+    [third, 1],
+    [maths, 28],
+    [second, 1],
+  ]);
+  const { page, context } = await phoneOf(teacher);
+  await context.setOffline(true);
+
+  await openFromHome(page, id);
+  await see(page, "Timeline");
+  expect(await page.locator("body").innerText()).toMatch(/Class 1 ·[^]*Class 2 ·[^]*Class 3 ·/);
+  await tap(page, "Start receiving");
+  for (const { isbn } of [second, third, ...Array(28).fill(maths)]) {
+    await page.getByLabel("Type a code").fill(isbn);
+    await page.keyboard.press("Enter");
+  }
+  await see(page, "28/28");
+  await tap(page, "Done");
+  await tap(page, "Confirm receipt");
+  await tap(page, "Submit receipt");
+  await see(page, "Saved on this phone");
+  await page.goto("/");
+  await see(page, "31 to send");
+
+  await context.setOffline(false);
+  await see(page, "All sent");
+  const { status, lines } = await app.consignment(id);
+  expect([status, lines.map((line) => line.scanned).sort()]).toEqual(["received", [1, 1, 28]]);
+});

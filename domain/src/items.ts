@@ -107,7 +107,9 @@ export function subjectOf(item: Item): string {
 }
 
 function prerequisitesOf(item: Item): string[] {
-  if (item.kind === "dispatch") return [item.payload.replacesId ?? item.id, ...item.payload.labels];
+  if (item.kind === "dispatch") {
+    return [item.id, item.payload.replacesId ?? item.id, ...item.payload.labels];
+  }
   if (item.kind === "resolution" && item.payload.replacementId) {
     return [item.payload.shipmentId, item.payload.replacementId];
   }

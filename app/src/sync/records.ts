@@ -1,4 +1,5 @@
 import {
+  compareTitles,
   isLateScan,
   isOpen,
   STATUS_AFTER,
@@ -49,6 +50,7 @@ export class Records {
   private readonly manifests = new Map<string, ReadonlyMap<string, Bundle>>();
   private list: ConsignmentView[] | undefined;
   private cachedDirectory: Directory | undefined;
+  private readonly titleRanks = new WeakMap<Directory, Map<string, number>>();
 
   constructor(
     private readonly user: User,
@@ -91,7 +93,7 @@ export class Records {
     if (known) return known;
     const [base, source] = this.baseOf(id) ?? [];
     if (!base || !source) return undefined;
-    const view = this.withOwnSteps(this.withScans(base), source);
+    const view = this.withOwnSteps(this.withScans(this.inTitleOrder(base)), source);
     this.views.set(id, view);
     return view;
   }
@@ -153,7 +155,11 @@ export class Records {
   }
 
   pageApplied({ directoryChanged, shipmentIds, scans }: PageEffect): void {
-    if (directoryChanged) this.cachedDirectory = undefined;
+    if (directoryChanged) {
+      this.cachedDirectory = undefined;
+      this.views.clear();
+      this.list = undefined;
+    }
     for (const id of shipmentIds) {
       this.manifests.delete(id);
       if (!this.replica.shown.isOpen(id)) this.logs.delete(id);
@@ -188,6 +194,17 @@ export class Records {
     if (destination) return [consignmentOfDispatch(dispatch, this.user, destination), "dispatch"];
     const note = this.notes.byShipment.get(id);
     return note && [consignmentOfNote(note), "note"];
+  }
+
+  /** By class and subject, on every screen alike. */
+  private inTitleOrder(base: Consignment): Consignment {
+    const { directory } = this;
+    const ranks =
+      this.titleRanks.get(directory) ??
+      new Map([...directory.titles.values()].sort(compareTitles).map(({ id }, rank) => [id, rank]));
+    this.titleRanks.set(directory, ranks);
+    const rankOf = ({ titleId }: { titleId: string }): number => ranks.get(titleId) ?? ranks.size;
+    return { ...base, lines: [...base.lines].sort((a, b) => rankOf(a) - rankOf(b)) };
   }
 
   private withScans(base: Consignment): Consignment {
