@@ -31,7 +31,7 @@ export function refuseManifest(
     const left = (room.get(titleId) ?? 0) - copies;
     if (left < 0)
       return invalid(
-        `Bundle ${label} holds more copies than its title's line. Raise the quantity or remove the bundle.`,
+        `Bundle ${label} holds more copies than its title's line. Raise the quantity, or remove the line and scan its bundles again.`,
       );
     room.set(titleId, left);
   }

@@ -22,10 +22,6 @@ export type StackRoutes = {
   ConsignmentDetail: { shipmentId: string };
   NewDispatch: { replaces?: Replacement } | undefined;
   StateSearch: undefined;
-  BulkDispatch: undefined;
-  Labels: undefined;
-  TraceBundle: undefined;
-  Discrepancies: undefined;
   /** Scanning, opened from a consignment. */
   Count: { shipmentId: string };
   ConfirmReceipt: { shipmentId: string };
