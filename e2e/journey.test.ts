@@ -1,6 +1,7 @@
 import { consignmentNumber, RECEIPT_CANCELLED } from "@textbook-tracker/domain";
 import { afterAll, expect, onTestFinished, test } from "vitest";
-import { item } from "../server/test/support/items";
+import { encodeNote } from "../app/src/paper/noteCodes";
+import { dispatchItem, item } from "../server/test/support/items";
 import { signIn, startApp } from "./support/app";
 import { openPhone } from "./support/browser";
 import { writeCameraVideo } from "./support/cameraVideo";
@@ -174,4 +175,47 @@ test("Acceptance 8: 30 scans and a receipt made offline all reach the server whe
   await see(page, "All sent");
   const { status, lines } = await app.consignment(id);
   expect([status, lines.map((line) => line.scanned).sort()]).toEqual(["received", [1, 1, 28]]);
+});
+
+test("R8: a school receives against a delivery note before the depot has synced its dispatch", async () => {
+  const teacher = await app.addSchool();
+  const sent = dispatchItem(teacher.unit, [[maths, 2]]);
+  const note = {
+    shipmentId: sent.id,
+    yearId: "2026-27",
+    from: app.official.unit,
+    to: teacher.unit,
+    vehicle: null,
+    dispatchedAt: sent.createdAt,
+    lines: [{ title: maths, expected: 2 }],
+    manifest: [],
+  };
+  const shots = encodeNote(note).map((text) => ({ codes: [{ format: "qr", text }], ms: 4000 }));
+  const video = await writeCameraVideo(shots, { leadInMs: 2000, width: 640, height: 480 });
+  onTestFinished(() => video.remove());
+  const { page, context } = await phoneOf(teacher, video);
+  await context.setOffline(true);
+
+  await page.getByRole("tab", { name: "Scan" }).click();
+  await tap(page, "Scan a delivery note");
+  await see(page, "0/2");
+  for (const isbn of [maths.isbn, maths.isbn]) {
+    await page.getByLabel("Type a code").fill(isbn);
+    await page.keyboard.press("Enter");
+  }
+  await see(page, "2/2");
+  await tap(page, "Done");
+  await tap(page, "Confirm receipt");
+  await tap(page, "Submit receipt");
+  await see(page, "Saved on this phone");
+
+  await context.setOffline(false);
+  await page.goto("/outbox");
+  await see(page, /has not sent this consignment to the server yet/);
+  await app.official.apply(sent);
+  await see(page, "Everything on this phone has reached the server");
+  expect(await app.consignment(sent.id)).toMatchObject({
+    status: "received",
+    lines: [{ scanned: 2 }],
+  });
 });

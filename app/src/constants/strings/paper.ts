@@ -35,6 +35,11 @@ export const paper = {
 
   /** For the screen that reads a note's codes. */
   reading: {
+    title: "Scan a delivery note",
+    hint: "Point the camera at each square code on the note, in any order.",
+    notANote: "That code is not from a delivery note.",
+    startAgain: "Start again",
+    missing: (numbers: number[]): string => `Still to scan: ${numbers.join(", ")}`,
     progress: (read: number, total: number): string => `${read} of ${total}`,
     problems: {
       damaged: "This code could not be read. Flatten the paper and scan the codes again.",

@@ -1,12 +1,13 @@
 import { countOf, mayAct } from "@textbook-tracker/domain";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { OfflineBanner } from "../../components/OfflineBanner";
-import { Card, EmptyState, IconButton, Row, Screen } from "../../components/UI";
+import { Button, Card, EmptyState, IconButton, Row, Screen } from "../../components/UI";
 import { strings } from "../../constants/strings";
 import { useConsignments, useUser } from "../../hooks/useRecords";
 import type { StackProps, TabProps } from "../../navigation/routes";
 import { sumOf } from "../../paper/page";
 import { Counting } from "./components/Counting";
+import { NoteReader } from "./components/NoteReader";
 import { WhileOpen } from "./components/WhileOpen";
 import { nameOfConsignment } from "./wording";
 
@@ -19,7 +20,15 @@ export function Scan({ navigation, route }: TabProps<"Scan">): ReactElement {
     .filter((consignment) => mayAct("count", user, consignment))
     .sort((a, b) => a.dispatchedAt.localeCompare(b.dispatchedAt));
   const chosen = waiting.find(({ id }) => id === route.params?.shipmentId);
+  const [isReadingNote, setIsReadingNote] = useState(false);
 
+  function openNoted(shipmentId: string): void {
+    setIsReadingNote(false);
+    navigation.navigate("Count", { shipmentId });
+  }
+
+  if (isReadingNote)
+    return <NoteReader onRead={openNoted} onCancel={() => setIsReadingNote(false)} />;
   if (chosen) {
     return (
       <Counting
@@ -57,6 +66,14 @@ export function Scan({ navigation, route }: TabProps<"Scan">): ReactElement {
           icon="barcode-outline"
           title={words.nothingWaiting}
           message={user.role === "state_admin" ? words.adminHint : words.nothingWaitingHint}
+        />
+      )}
+      {user.role === "school_staff" && (
+        <Button
+          variant="dashed"
+          icon="qr-code-outline"
+          label={strings.paper.reading.title}
+          onPress={() => setIsReadingNote(true)}
         />
       )}
     </Screen>
