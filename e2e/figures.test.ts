@@ -39,6 +39,8 @@ async function pick(filter, option) {
   await phone.page.getByRole("button", { name: `${filter}: ` }).click();
   await phone.page.getByRole("searchbox").fill(option);
   await phone.page.getByRole("dialog").getByText(option, { exact: true }).first().click();
+  // Its search box stays on the page until it has faded out.
+  await phone.page.getByRole("searchbox").waitFor({ state: "detached" });
 }
 
 test("Acceptance 7: the report shows a shortage of 5", async () => {
