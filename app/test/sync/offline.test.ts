@@ -1,3 +1,4 @@
+import { compareTitles } from "@textbook-tracker/domain";
 import { randomUUID } from "node:crypto";
 import { inArray } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, expect, test } from "vitest";
@@ -146,7 +147,10 @@ test("R1: 28 titles are received offline, with the app killed midway", async () 
   const [receipt] = onServer.receipts;
   expect(receipt.lines.reduce((sum, line) => sum + line.accepted, 0)).toBe(1395);
   expect(lineOf(receipt, maths).damaged).toBe(12);
-  expect(phone.view(id)).toMatchObject({ status: onServer.status, lines: onServer.lines });
+  expect(phone.view(id)).toMatchObject({
+    status: onServer.status,
+    lines: titles.toSorted(compareTitles).map((title) => lineOf(onServer, title)),
+  });
 });
 
 test("R5: the second phone's receipt is refused with both figures, and its scans are late", async () => {
