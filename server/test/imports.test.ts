@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { MAX_IMPORT_ROWS, RECORD_KINDS } from "@textbook-tracker/domain";
-import { zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import writeWorkbook from "write-excel-file/node";
 import { exportRecords } from "../src/imports/exportRecords";
@@ -223,6 +223,20 @@ test("the first hundred errors are listed, and all are counted", async () => {
   const { faults, faultCount } = await load("warehouses", `code,name\n${"W,A\nV,\n".repeat(150)}`);
   expect(faultCount).toBe(299);
   expect(faults.map(({ row }) => row)).toEqual(Array.from({ length: 100 }, (_, i) => i + 3));
+});
+
+test("a workbook with a formula's error is refused by its cell, and clears nothing", async () => {
+  const data = [
+    ["code", "class", "subject", "medium", "pages"],
+    ["ERR-1", 5, "Maths", "Hindi", 77777],
+  ];
+  const parts = unzipSync(await writeWorkbook([{ data }]).toBuffer());
+  const sheet = "xl/worksheets/sheet1.xml";
+  parts[sheet] = strToU8(
+    strFromU8(parts[sheet]).replace(/<c r="E2".*?<\/c>/, '<c r="E2" t="e"><v>#N/A</v></c>'),
+  );
+  const { faults } = await load("titles", Buffer.from(zipSync(parts)), { name: "a.xlsx" });
+  expect(JSON.stringify(faults)).toContain("Cell E2 of a sheet holds a formula's error");
 });
 
 test("files past the limits, and what is no workbook, are refused", async () => {

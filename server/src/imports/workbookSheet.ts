@@ -34,8 +34,19 @@ interface PackedSheet {
 }
 type Cell = string | number | boolean | null;
 
+/** The reader gives a cell such as #N/A as empty, which would clear a stored value without a word. */
+function watchForErrorCell(entry: Entry, onFound: (cell: string) => void): void {
+  let tail = "";
+  entry.on("data", (chunk: Buffer) => {
+    const xml = tail + chunk.toString("latin1");
+    const tag = /<(?:\w+:)?c\s[^<>]*\bt="e"[^<>]*>/.exec(xml)?.[0];
+    if (tag) onFound(/\br="(\w+)"/.exec(tag)?.[1] ?? "");
+    tail = xml.slice(-200);
+  });
+}
+
 /** Unpacks without keeping anything, since the sizes that a zip file states may be false. */
-function checkUnpackedSize(path: string): Promise<void> {
+function checkContents(path: string): Promise<void> {
   const file = createReadStream(path);
   return new Promise<void>((resolve, reject) => {
     const sizes = { stated: 0, found: 0 };
@@ -52,6 +63,15 @@ function checkUnpackedSize(path: string): Promise<void> {
         entry
           .on("error", reject)
           .on("data", (chunk: Buffer) => count("found", chunk.length, entry));
+        if (entry.path.startsWith("xl/worksheets/")) {
+          watchForErrorCell(entry, (cell) =>
+            reject(
+              refusedFile(
+                `Cell ${cell} of a sheet holds a formula's error, such as #N/A. Correct it or clear it.`,
+              ),
+            ),
+          );
+        }
         count("stated", (entry.vars as { uncompressedSize?: number }).uncompressedSize ?? 0, entry);
       })
       .on("error", reject)
@@ -60,7 +80,7 @@ function checkUnpackedSize(path: string): Promise<void> {
 }
 
 async function readSheets(path: string): Promise<PackedSheet[]> {
-  await checkUnpackedSize(path);
+  await checkContents(path);
   const library = createRequire(import.meta.url).resolve("read-excel-file/node");
   const worker = new Worker(READER, {
     eval: true,
