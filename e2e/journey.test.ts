@@ -42,6 +42,8 @@ async function dispatch(page, destination, copies) {
   ]) {
     await tap(page, new RegExp(`^${picker}`));
     await page.getByRole("radio", { name: option }).click();
+    // The list holds the focus until it has faded out.
+    await page.locator("[aria-modal]").waitFor({ state: "detached" });
   }
   await page.getByLabel(`Copies: ${MATHS}`, { exact: true }).fill(String(copies));
   await tap(page, "Dispatch");

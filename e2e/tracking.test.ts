@@ -31,6 +31,8 @@ const expectStatus = (id, status) =>
 async function pick(page, picker, option) {
   await tap(page, new RegExp(`^${picker}`));
   await page.getByRole("radio", { name: option }).click();
+  // The list holds the focus until it has faded out.
+  await page.locator("[aria-modal]").waitFor({ state: "detached" });
 }
 
 async function openConsignment(page, id) {

@@ -1,5 +1,10 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { type ListedKind, listedKindSchema, type ListedRecord } from "@textbook-tracker/domain";
+import {
+  type ListedKind,
+  listedKindSchema,
+  type ListedRecord,
+  RECORDS_PER_PAGE,
+} from "@textbook-tracker/domain";
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { fetchRecords } from "../../api/admin";
@@ -154,6 +159,8 @@ export function AdminRecordsScreen({
       <FlatList
         {...scrollProps}
         data={records}
+        // A whole page at once, or "Show more" moves under the finger as rows arrive.
+        initialNumToRender={RECORDS_PER_PAGE}
         renderItem={({ item }) => (
           <RecordRow kind={kind} record={item} onPress={() => setEditing(item)} />
         )}
